@@ -1,0 +1,17 @@
+export const limits = {
+  jsonBodyBytes: 100_000,
+  photoBytes: 15_000_000,
+  photoPixels: 50_000_000,
+  photosPerProduct: 6,
+  checkoutLines: 100,
+  quantity: 100_000,
+  amountMillimes: 1_000_000_000,
+  minimumSaleMillimes: 500,
+  shippingMillimes: 30_000,
+  pageRows: 50,
+  titleLength: 80,
+  nameLength: 120,
+  descriptionLength: 2000,
+  reviewLength: 1000,
+  reasonLength: 500,
+} as const;

@@ -1,0 +1,5 @@
+/** The links by which the server's web pages hand the user back to the app. */
+export const appLinks = {
+  signInReturn: 'yedina://sign-in',
+  paymentReturn: 'yedina://payment-return',
+} as const;

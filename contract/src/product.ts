@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { idSchema, millimesSchema, textSchema, timestampSchema } from './fields';
+import { limits } from './limits';
+import { photoKeysSchema } from './media';
+import { pageQuerySchema } from './page';
+import { problem } from './problems';
+import { shopSchema } from './shop';
+
+export const categories = [
+  'jewelry',
+  'bags',
+  'home_decor',
+  'textiles',
+  'pottery',
+  'gifts',
+] as const;
+export type Category = (typeof categories)[number];
+
+export const productStatuses = ['draft', 'published', 'hidden'] as const;
+export type ProductStatus = (typeof productStatuses)[number];
+
+export const productSchema = z.object({
+  id: idSchema,
+  shopId: idSchema,
+  title: z.string(),
+  category: z.enum(categories),
+  priceMillimes: z.int(),
+  stock: z.int(),
+  description: z.string(),
+  photoKeys: z.array(idSchema),
+  status: z.enum(productStatuses),
+  /** Set while a moderator keeps it hidden. */
+  hiddenReason: z.string().nullable(),
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  createdAt: timestampSchema,
+  shop: shopSchema.pick({
+    ownerId: true,
+    name: true,
+    associationName: true,
+    governorate: true,
+    shippingMillimes: true,
+    status: true,
+  }),
+});
+export type Product = z.infer<typeof productSchema>;
+
+export const productDetailsSchema = z.object({
+  title: textSchema(3, limits.titleLength),
+  category: z.enum(categories),
+  priceMillimes: millimesSchema(),
+  stock: z.int().min(0).max(limits.quantity),
+  description: textSchema(0, limits.descriptionLength),
+  photoKeys: photoKeysSchema(limits.photosPerProduct),
+  status: z.enum(productStatuses),
+});
+export type ProductDetails = z.infer<typeof productDetailsSchema>;
+
+/** Only what changed is sent, so that saving a description does not undo a sale made meanwhile. */
+export const productChangesSchema = productDetailsSchema.partial();
+export type ProductChanges = z.infer<typeof productChangesSchema>;
+
+/** What a product needs, beyond a draft's rules, to be published. */
+export const publishableSchema = z.object({
+  priceMillimes: millimesSchema(limits.minimumSaleMillimes),
+  photoKeys: z.array(z.string()).refine((keys) => keys.length > 0, problem('photoNeeded')),
+});
+
+export const catalogueQuerySchema = pageQuerySchema.extend({
+  category: z.enum(categories).optional(),
+  shopId: idSchema.optional(),
+});
+export type CatalogueQuery = z.infer<typeof catalogueQuerySchema>;
+
+export function isListed(product: { status: ProductStatus; shop: { status: string } }): boolean {
+  return product.status === 'published' && product.shop.status === 'verified';
+}
