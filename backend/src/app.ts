@@ -1,0 +1,57 @@
+import { limits } from '@yedina/contract/limits';
+import compression from 'compression';
+import express, { type Express } from 'express';
+import type { Dependencies } from './dependencies';
+import { Refusal } from './errors/refusal';
+import { answerErrors } from './middlewares/error.middleware';
+import { setSafeHeaders } from './middlewares/headers.middleware';
+import { limitRate } from './middlewares/rate-limit.middleware';
+import { logRequests } from './middlewares/request-log.middleware';
+import { identifyUser } from './middlewares/session.middleware';
+import { addAuthRoutes } from './routes/auth.routes';
+import { addHealthRoutes } from './routes/health.routes';
+import { addInboxRoutes } from './routes/inbox.routes';
+import { addMediaRoutes } from './routes/media.routes';
+import { addModerationRoutes } from './routes/moderation.routes';
+import { addOrderRoutes } from './routes/order.routes';
+import { addNotificationRoutes, addPaymentRoutes } from './routes/payment.routes';
+import { addPayoutRoutes } from './routes/payout.routes';
+import { addProductRoutes } from './routes/product.routes';
+import { addRefundRoutes } from './routes/refund.routes';
+import { addReviewRoutes } from './routes/review.routes';
+import { addShopRoutes } from './routes/shop.routes';
+import { addUserRoutes } from './routes/user.routes';
+
+const routeGroups = [
+  addProductRoutes,
+  addMediaRoutes,
+  addShopRoutes,
+  addOrderRoutes,
+  addPaymentRoutes,
+  addRefundRoutes,
+  addPayoutRoutes,
+  addReviewRoutes,
+  addInboxRoutes,
+  addModerationRoutes,
+  addAuthRoutes,
+  addUserRoutes,
+  addHealthRoutes,
+];
+
+export function createApp(dependencies: Dependencies): Express {
+  const { logger, settings } = dependencies;
+  const app = express();
+  app.set('trust proxy', settings.trustedProxies);
+  // Answers are either never stored or never change, so nothing would use the tag.
+  app.disable('etag');
+
+  app.use(logRequests(logger), setSafeHeaders(), compression());
+  app.use(identifyUser(dependencies), limitRate(settings.requestsPerMinute));
+  addNotificationRoutes(app, dependencies);
+  app.use(express.json({ limit: limits.jsonBodyBytes }));
+  for (const addRoutes of routeGroups) addRoutes(app, dependencies);
+
+  app.use((_request, _response, next) => next(new Refusal('not_found')));
+  app.use(answerErrors(logger));
+  return app;
+}

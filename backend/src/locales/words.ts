@@ -1,0 +1,11 @@
+import type { Texts } from '@yedina/contract/texts';
+
+/** Short texts that stand in for data in an answer. */
+export const wordTexts = {
+  unnamedUser: { fr: 'Membre', ar: 'عضو', en: 'Member' },
+  paymentDescription: {
+    fr: 'Commande {{reference}} · {{shop}}',
+    ar: 'الطلب {{reference}} · {{shop}}',
+    en: 'Order {{reference}} · {{shop}}',
+  },
+} satisfies Texts;

@@ -1,0 +1,93 @@
+import type { OrderQuery } from '@yedina/contract/order';
+import type { Page, PageQuery } from '@yedina/contract/page';
+import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import {
+  orderEvents,
+  orderItems,
+  orders,
+  type OrderEventRow,
+  type OrderItemRow,
+} from '../db/order.schema';
+import { refunds, type RefundRow } from '../db/refund.schema';
+import type { ReviewRow } from '../db/review.schema';
+import type { OrderWithSeller } from './order.repository';
+import { afterCursor, inOrder, newestFirst, oldestFirst, toPage, type Ordering } from './paging';
+import type { Account } from './user.repository';
+
+/** An order with everything that its screen shows. */
+export interface FullOrder extends OrderWithSeller {
+  items: (OrderItemRow & { product: { stock: number } | null })[];
+  events: OrderEventRow[];
+  refunds: RefundRow[];
+  reviews: ReviewRow[];
+}
+
+export const orderQueues = {
+  transfers: and(eq(orders.status, 'awaiting_payment'), eq(orders.method, 'transfer')),
+  problems: isNotNull(orders.problemReportedAt),
+};
+
+export async function findFullOrder(
+  database: Queryable,
+  orderId: string,
+): Promise<FullOrder | undefined> {
+  const { items } = await listOrders(database, eq(orders.id, orderId), newestFirst(orders), {
+    limit: 1,
+  });
+  return items[0];
+}
+
+export function listOrdersByReference(
+  database: Queryable,
+  reference: string,
+): Promise<Page<FullOrder>> {
+  return listOrders(database, eq(orders.reference, reference), newestFirst(orders), { limit: 1 });
+}
+
+export function listOwnOrders(
+  database: Queryable,
+  user: Account,
+  query: OrderQuery,
+): Promise<Page<FullOrder>> {
+  const sides = {
+    bought: eq(orders.buyerId, user.id),
+    sold: user.shopId ? eq(orders.shopId, user.shopId) : sql`false`,
+  };
+  const filter = and(
+    query.side ? sides[query.side] : or(sides.bought, sides.sold),
+    query.status ? eq(orders.status, query.status) : undefined,
+    query.method ? eq(orders.method, query.method) : undefined,
+  );
+  return listOrders(database, filter, newestFirst(orders), query);
+}
+
+export function listOrderQueue(
+  database: Queryable,
+  queue: keyof typeof orderQueues,
+  query: PageQuery,
+): Promise<Page<FullOrder>> {
+  return listOrders(database, orderQueues[queue], oldestFirst(orders), query);
+}
+
+async function listOrders(
+  database: Queryable,
+  filter: SQL | undefined,
+  ordering: Ordering,
+  query: PageQuery,
+): Promise<Page<FullOrder>> {
+  const rows = await database.query.orders.findMany({
+    where: and(filter, afterCursor(ordering, query)),
+    orderBy: inOrder(ordering),
+    limit: query.limit + 1,
+    with: {
+      shop: { columns: { ownerId: true } },
+      items: { orderBy: orderItems.position, with: { product: { columns: { stock: true } } } },
+      events: { orderBy: orderEvents.id },
+      refunds: { orderBy: refunds.createdAt },
+      reviews: true,
+    },
+  });
+  const fullOrders = rows.map(({ shop, ...order }) => ({ ...order, sellerId: shop.ownerId }));
+  return toPage(fullOrders, query, (order) => order.createdAt);
+}

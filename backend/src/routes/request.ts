@@ -1,0 +1,29 @@
+import { idSchema } from '@yedina/contract/fields';
+import { defaultLocale, locales, type Locale } from '@yedina/contract/locale';
+import { pageQuerySchema, type PageQuery } from '@yedina/contract/page';
+import type { Request } from 'express';
+import { z } from 'zod';
+import { parseInput } from '../errors/parse-input';
+import { found } from '../errors/refusal';
+import type { Account } from '../repositories/user.repository';
+import type { Creator } from '../services/idempotency.service';
+
+export function localeOf(request: Request): Locale {
+  const preferred = request.acceptsLanguages(...locales);
+  return locales.find((locale) => locale === preferred) ?? defaultLocale;
+}
+
+/** The `:id` of the path. One that is malformed names nothing. */
+export function idOf(request: Request): string {
+  return found(idSchema.safeParse(request.params.id).data);
+}
+
+export function pageQueryOf(request: Request): PageQuery {
+  return parseInput(pageQuerySchema, request.query);
+}
+
+const headersSchema = z.object({ 'idempotency-key': z.string().max(200).optional() });
+
+export function asCreator(request: Request, user: Account): Creator {
+  return { user, idempotencyKey: parseInput(headersSchema, request.headers)['idempotency-key'] };
+}

@@ -1,0 +1,8 @@
+import type { ShopStatus } from '@yedina/contract/shop';
+import { Refusal } from '../errors/refusal';
+
+/** Only verified shops sell, by any route. */
+export function requireSellingShop(shop: { status: ShopStatus }): void {
+  if (shop.status === 'suspended') throw new Refusal('shop_suspended');
+  if (shop.status !== 'verified') throw new Refusal('shop_not_verified');
+}

@@ -1,0 +1,17 @@
+import { createApp } from './app';
+import { environmentSchema, readEnvironment } from './config/environment';
+import { closeServer, listen } from './config/listen';
+import { openDependencies } from './config/production';
+import { stopRequested } from './config/shutdown';
+import { runEntry } from './errors/startup-failure';
+
+await runEntry(async () => {
+  const environment = readEnvironment(environmentSchema);
+  const dependencies = await openDependencies(environment);
+  const server = await listen(environment.PORT, createApp(dependencies));
+  dependencies.logger.info({ port: environment.PORT }, 'The API is listening');
+
+  await stopRequested();
+  await closeServer(server);
+  await dependencies.database.$client.end();
+});

@@ -1,0 +1,44 @@
+import type { Transaction } from '../db/database';
+import type { Dependencies } from '../dependencies';
+import { claimKey, getCreatedIds, saveCreatedIds } from '../repositories/idempotency.repository';
+import { onlyRow } from '../repositories/rows';
+import type { Account } from '../repositories/user.repository';
+
+/** A user asking for something to be created, with the key that makes a retry harmless. */
+export interface Creator {
+  user: Account;
+  idempotencyKey?: string;
+}
+
+/** Runs `create` in a transaction. The same key from the same user gets the first result back. */
+export function createAllOnce(
+  { database, clock }: Dependencies,
+  { user, idempotencyKey }: Creator,
+  operation: string,
+  create: (transaction: Transaction) => Promise<string[]>,
+): Promise<string[]> {
+  return database.transaction(async (transaction) => {
+    if (!idempotencyKey) return create(transaction);
+
+    const use = { userId: user.id, operation, key: idempotencyKey };
+    const isFirstUse = await claimKey(transaction, use, clock.now());
+    if (!isFirstUse) return getCreatedIds(transaction, use);
+
+    const ids = await create(transaction);
+    await saveCreatedIds(transaction, use, ids);
+    return ids;
+  });
+}
+
+export async function createOnce(
+  dependencies: Dependencies,
+  creator: Creator,
+  operation: string,
+  create: (transaction: Transaction) => Promise<string>,
+): Promise<string> {
+  return onlyRow(
+    await createAllOnce(dependencies, creator, operation, async (transaction) => [
+      await create(transaction),
+    ]),
+  );
+}

@@ -1,0 +1,69 @@
+import { photoWidths, type UploadedPhoto } from '@yedina/contract/media';
+import type { Transaction } from '../db/database';
+import type { PhotoUse } from '../db/media.schema';
+import type { Dependencies } from '../dependencies';
+import { found, Refusal } from '../errors/refusal';
+import { findPhoto, insertPhoto, markPhotosUsed } from '../repositories/media.repository';
+import { updateUser, type Account } from '../repositories/user.repository';
+import { createOnce, type Creator } from './idempotency.service';
+import { makeRenditions } from './photo-processing.service';
+
+export async function uploadPhoto(
+  dependencies: Dependencies,
+  creator: Creator,
+  original: Buffer,
+): Promise<UploadedPhoto> {
+  const renditions = await makeRenditions(original);
+  const key = await createOnce(dependencies, creator, 'upload-photo', async (transaction) => {
+    const photo = await insertPhoto(transaction, {
+      ownerId: creator.user.id,
+      createdAt: dependencies.clock.now(),
+    });
+    await dependencies.mediaStorage.save(photo.key, renditions);
+    return photo.key;
+  });
+  return { key };
+}
+
+export async function saveProfilePhoto(
+  { database, clock, mediaStorage }: Dependencies,
+  ownerId: string,
+  original: Buffer,
+): Promise<void> {
+  const renditions = await makeRenditions(original);
+  await database.transaction(async (transaction) => {
+    const { key } = await insertPhoto(transaction, {
+      ownerId,
+      usedFor: 'profile',
+      createdAt: clock.now(),
+    });
+    await mediaStorage.save(key, renditions);
+    await updateUser(transaction, ownerId, { photoKey: key });
+  });
+}
+
+/** A key can be attached only by whoever uploaded it. */
+export async function attachPhotos(
+  transaction: Transaction,
+  user: Account,
+  keys: string[],
+  use: PhotoUse,
+): Promise<void> {
+  if (keys.length === 0) return;
+  const attached = await markPhotosUsed(transaction, user.id, keys, use);
+  if (attached !== keys.length) throw new Refusal('photo_unknown');
+}
+
+export async function readPhoto(
+  { database, mediaStorage }: Dependencies,
+  viewer: Account | null,
+  key: string,
+  wantedWidth: number,
+): Promise<{ bytes: Buffer; isPublic: boolean }> {
+  const photo = found(await findPhoto(database, key));
+  const isPublic = photo.usedFor === 'product';
+  if (!isPublic && photo.ownerId !== viewer?.id) throw new Refusal('not_found');
+
+  const width = Object.values(photoWidths).find((kept) => kept >= wantedWidth) ?? photoWidths.full;
+  return { bytes: await mediaStorage.read(key, width), isPublic };
+}

@@ -1,0 +1,174 @@
+import { randomUUID } from 'node:crypto';
+import type { Locale } from '@yedina/contract/locale';
+import type { Order, PaymentPage } from '@yedina/contract/order';
+import type { PaymentAttemptRow } from '../db/payment.schema';
+import type { Dependencies } from '../dependencies';
+import { found, Refusal } from '../errors/refusal';
+import {
+  gatewayDeadline,
+  type PaymentGateway,
+  type PaymentState,
+} from '../gateways/payment.gateway';
+import { minutesAfter } from '../lib/time';
+import { translate } from '../locales/translate';
+import { findOrder, lockOrder, type OrderWithSeller } from '../repositories/order.repository';
+import {
+  closeAttempt,
+  findOpenAttempt,
+  findUndecidedAttempts,
+  insertAttempt,
+  markAttemptPaid,
+} from '../repositories/payment.repository';
+import type { Account } from '../repositories/user.repository';
+import { partyOf, requireMove } from '../rules/orders';
+import { systemStep } from './order-event.service';
+import { readOrder } from './order.service';
+import { settleOrder } from './settlement.service';
+
+const linkMinutes = 30;
+/** A link with less time left than this is not offered again: typing a card takes a while. */
+const typingMinutes = 10;
+/** A payment begun just before its link expired can still be at the card's bank. */
+const lateCaptureMinutes = 60;
+
+/** Gives the page on which to pay an order, reusing one that is still open. */
+export async function startPayment(
+  dependencies: Dependencies,
+  payer: Account,
+  orderId: string,
+  locale: Locale,
+): Promise<PaymentPage> {
+  const order = await requirePayableOrder(dependencies, payer, orderId);
+  const earlierAttempts = await findUndecidedAttempts(dependencies.database, orderId);
+  if (earlierAttempts.length > 0) {
+    // One of them may have been paid without our hearing of it.
+    for (const attempt of earlierAttempts) await checkAttempt(dependencies, attempt);
+    await requirePayableOrder(dependencies, payer, orderId);
+    const open = await findOpenAttempt(dependencies.database, orderId);
+    if (open) return { paymentUrl: open.paymentUrl };
+  }
+  const { paymentUrl } = await openAttempt(dependencies, payer, order, locale);
+  return { paymentUrl };
+}
+
+async function requirePayableOrder(
+  { database, clock }: Dependencies,
+  payer: Account,
+  orderId: string,
+): Promise<OrderWithSeller> {
+  const order = found(await findOrder(database, orderId));
+  requireMove(order, 'pay', partyOf(order, payer), clock.now());
+  return order;
+}
+
+async function openAttempt(
+  dependencies: Dependencies,
+  payer: Account,
+  order: OrderWithSeller,
+  locale: Locale,
+): Promise<PaymentAttemptRow> {
+  const { database, clock, settings } = dependencies;
+  const attempt = {
+    id: randomUUID(),
+    orderId: order.id,
+    createdAt: clock.now(),
+    expiresAt: minutesAfter(clock.now(), linkMinutes),
+  };
+  const request = {
+    attemptReference: attempt.id.replaceAll('-', ''),
+    amountMillimes: order.totalMillimes,
+    description: translate(locale, 'words:paymentDescription', {
+      reference: order.reference,
+      shop: order.shopName,
+    }),
+    locale,
+    payer: { name: payer.name, email: payer.email, phone: order.address?.phone ?? null },
+    returnUrl: `${settings.publicUrl}/payments/return/${attempt.id}`,
+    notificationUrl: `${settings.publicUrl}/payments/notification`,
+    expiresAt: attempt.expiresAt,
+  };
+  const page = await askGateway(dependencies, (gateway) =>
+    gateway.createPayment(request, gatewayDeadline()),
+  );
+
+  // Of two calls at once, both hand out the winner's page. Nobody ever sees the other.
+  const opened =
+    (await insertAttempt(database, { ...attempt, ...page })) ??
+    (await findOpenAttempt(database, order.id));
+  if (!opened) throw new Refusal('order_moved_on');
+  return opened;
+}
+
+/** The order as it stands once the gateway has been asked about its payments. */
+export async function checkOrderPayment(
+  dependencies: Dependencies,
+  user: Account,
+  orderId: string,
+): Promise<Order> {
+  partyOf(found(await findOrder(dependencies.database, orderId)), user);
+  for (const attempt of await findUndecidedAttempts(dependencies.database, orderId)) {
+    await checkAttempt(dependencies, attempt);
+  }
+  return readOrder(dependencies, user, orderId);
+}
+
+/** Notifications and returning payers are only hints. The gateway's own answer decides. */
+export async function checkAttempt(
+  dependencies: Dependencies,
+  attempt: PaymentAttemptRow,
+): Promise<void> {
+  if (attempt.status === 'paid') return;
+  const { database, clock } = dependencies;
+  const state = await askGateway(dependencies, (gateway) =>
+    gateway.readPayment(attempt.paymentRef, gatewayDeadline()),
+  );
+  if (state.status === 'paid') return applyCapture(dependencies, attempt, state.amountMillimes);
+
+  const status = statusOfUnpaid(attempt, state, clock.now());
+  if (status !== 'open') await closeAttempt(database, attempt.id, status);
+}
+
+function statusOfUnpaid(
+  { expiresAt }: PaymentAttemptRow,
+  { status }: PaymentState,
+  now: Date,
+): 'open' | 'abandoned' | 'expired' {
+  if (
+    status === 'expired' ||
+    status === 'refunded' ||
+    now >= minutesAfter(expiresAt, lateCaptureMinutes)
+  )
+    return 'expired';
+  if (status === 'failed' || minutesAfter(now, typingMinutes) >= expiresAt) return 'abandoned';
+  return 'open';
+}
+
+function applyCapture(
+  { database, clock }: Dependencies,
+  attempt: PaymentAttemptRow,
+  amountMillimes: number,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const order = found(await lockOrder(transaction, attempt.orderId));
+    const isNews = await markAttemptPaid(transaction, attempt.id, amountMillimes);
+    if (!isNews) return;
+    await settleOrder(systemStep(transaction, order, clock.now()), {
+      paymentRef: attempt.paymentRef,
+      amountMillimes,
+    });
+  });
+}
+
+/** Never called inside a transaction, so a gateway that hangs holds no lock. */
+async function askGateway<Answer>(
+  { paymentGateway, logger }: Dependencies,
+  ask: (gateway: PaymentGateway) => Promise<Answer>,
+): Promise<Answer> {
+  if (!paymentGateway) throw new Refusal('online_payment_off');
+  try {
+    return await ask(paymentGateway);
+  } catch (error) {
+    logger.error({ err: error }, 'The payment gateway failed');
+    throw new Refusal('gateway_unreachable');
+  }
+}

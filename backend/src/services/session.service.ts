@@ -1,0 +1,43 @@
+import type { Session } from '@yedina/contract/auth';
+import type { Dependencies } from '../dependencies';
+import { hashSecret, randomSecret } from '../lib/secrets';
+import { daysAfter } from '../lib/time';
+import {
+  deleteSession,
+  findSessionAccount,
+  insertSession,
+} from '../repositories/session.repository';
+import { getAccount, updateUser, type Account } from '../repositories/user.repository';
+import { toUser } from '../views/user.view';
+
+const sessionDays = 365;
+
+export async function openSession(
+  { database, clock, settings }: Dependencies,
+  userId: string,
+): Promise<Session> {
+  const token = randomSecret();
+  await insertSession(database, {
+    tokenHash: hashSecret(token),
+    userId,
+    expiresAt: daysAfter(clock.now(), sessionDays),
+  });
+  return { token, user: toUser(await getAccount(database, userId), settings.publicUrl) };
+}
+
+export function findSessionUser(
+  { database, clock }: Dependencies,
+  token: string,
+): Promise<Account | undefined> {
+  return findSessionAccount(database, hashSecret(token), clock.now());
+}
+
+export async function closeSession(
+  { database }: Dependencies,
+  user: Account,
+  token: string,
+): Promise<void> {
+  // The next person to hold this phone must not get this user's news.
+  await updateUser(database, user.id, { pushToken: null });
+  await deleteSession(database, hashSecret(token));
+}

@@ -1,0 +1,95 @@
+import type { Provider } from '@yedina/contract/auth';
+import { defaultLocale } from '@yedina/contract/locale';
+import type { Preferences, User, UserChanges } from '@yedina/contract/user';
+import type { Database } from '../db/database';
+import type { Dependencies } from '../dependencies';
+import { Refusal } from '../errors/refusal';
+import { StartupFailure } from '../errors/startup-failure';
+import type { Identity, IdentityProvider } from '../gateways/identity.gateway';
+import { translate } from '../locales/translate';
+import {
+  findUsersByEmailOrId,
+  lockAccount,
+  releasePushToken,
+  updateUser,
+  upsertUser,
+  type Account,
+} from '../repositories/user.repository';
+import { canChangeRole } from '../rules/roles';
+import { toUser } from '../views/user.view';
+import { saveProfilePhoto } from './media.service';
+
+interface Enrolment {
+  provider: Provider;
+  identityProvider: IdentityProvider;
+  identity: Identity;
+  preferences: Partial<Preferences>;
+}
+
+/** Gives the id of this identity's account, which its first sign-in makes. */
+export async function enrolIdentity(
+  dependencies: Dependencies,
+  { provider, identityProvider, identity, preferences }: Enrolment,
+): Promise<string> {
+  const name = identity.name ?? translate(preferences.locale ?? defaultLocale, 'words:unnamedUser');
+  const user = await upsertUser(
+    dependencies.database,
+    { provider, subject: identity.subject, createdAt: dependencies.clock.now() },
+    { ...preferences, name, email: identity.email },
+  );
+  if (user.photoKey || !identity.photoUrl) return user.id;
+
+  // Copied because Facebook's addresses expire. A photo is never worth a failed sign-in.
+  try {
+    await saveProfilePhoto(
+      dependencies,
+      user.id,
+      await identityProvider.downloadPhoto(identity.photoUrl),
+    );
+  } catch (error) {
+    dependencies.logger.warn({ err: error }, 'A profile photo could not be copied');
+  }
+  return user.id;
+}
+
+export function changeUser(
+  { database, settings }: Dependencies,
+  userId: string,
+  changes: UserChanges,
+): Promise<User> {
+  return database.transaction(async (transaction) => {
+    const account = await lockAccount(transaction, userId);
+    const changesRole = changes.role !== undefined && changes.role !== account.role;
+    if (changesRole && !canChangeRole(account)) throw new Refusal('role_locked');
+
+    if (changes.pushToken) await releasePushToken(transaction, changes.pushToken);
+    await updateUser(transaction, userId, changes);
+    return toUser({ ...account, ...changes }, settings.publicUrl);
+  });
+}
+
+export function makeModerator(database: Database, emailOrId: string): Promise<Account> {
+  return database.transaction(async (transaction) => {
+    const matches = await findUsersByEmailOrId(transaction, emailOrId);
+    // Facebook does not vouch for its users' e-mail addresses.
+    const [user, ...others] = matches.filter(
+      ({ id, provider }) => provider === 'google' || id === emailOrId,
+    );
+    if (!user) {
+      throw new StartupFailure(
+        `No Google account or user id matches "${emailOrId}". The person must sign in once first.`,
+      );
+    }
+    if (others.length > 0) {
+      throw new StartupFailure(
+        `Several accounts match. Name one by id: ${matches.map(({ id }) => id).join(', ')}.`,
+      );
+    }
+
+    const account = await lockAccount(transaction, user.id);
+    if (account.shopId)
+      throw new StartupFailure(`${account.name} owns a shop, and so cannot moderate shops.`);
+    await updateUser(transaction, user.id, { role: 'moderator' });
+    return account;
+  });
+}

@@ -1,0 +1,38 @@
+import type { OwnReview, Review } from '@yedina/contract/review';
+import type { ReviewRow } from '../db/review.schema';
+import type { ReviewWithAuthor } from '../repositories/review.repository';
+import type { Account } from '../repositories/user.repository';
+import { isStillEditable } from '../rules/reviews';
+
+export function toReview(review: ReviewWithAuthor): Review {
+  return {
+    ...whatWasWritten(review),
+    shopId: review.shopId,
+    authorName: firstNameAndInitial(review.authorName),
+    reported: review.reported,
+  };
+}
+
+export function toOwnReview(review: ReviewRow, viewer: Account, now: Date): OwnReview {
+  return {
+    ...whatWasWritten(review),
+    canEdit: review.authorId === viewer.id && isStillEditable(review, now),
+  };
+}
+
+function whatWasWritten({
+  id,
+  productId,
+  stars,
+  text,
+  createdAt,
+}: ReviewRow): Omit<OwnReview, 'canEdit'> {
+  return { id, productId, stars, text, createdAt: createdAt.toISOString() };
+}
+
+function firstNameAndInitial(fullName: string): string {
+  const [firstName = '', nextName = ''] = fullName.trim().split(/\s+/);
+  // Most Arabic family names begin with the article, whose initial says nothing.
+  const [initial] = nextName.replace(/^ال(?=.)/, '');
+  return initial ? `${firstName} ${initial.toUpperCase()}.` : firstName;
+}

@@ -1,0 +1,16 @@
+import { environmentSchema, readEnvironment } from './config/environment';
+import { openDependencies } from './config/production';
+import { stopRequested } from './config/shutdown';
+import { runEntry } from './errors/startup-failure';
+import { startScheduler } from './jobs/scheduler';
+
+await runEntry(async () => {
+  const environment = readEnvironment(environmentSchema);
+  const dependencies = await openDependencies(environment);
+  const scheduler = await startScheduler(dependencies, environment.DATABASE_URL);
+  dependencies.logger.info('The worker is running');
+
+  await stopRequested();
+  await scheduler.stop();
+  await dependencies.database.$client.end();
+});
