@@ -1,0 +1,134 @@
+import { readOrder } from '@yedina/dev/scenarios/orders';
+import { signUp } from '@yedina/dev/scenarios/people';
+import { saleAt } from '@yedina/dev/scenarios/sales';
+import { letTimePass, runSweeps } from '@yedina/dev/scenarios/time';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { idsOf, itemsOf, outcomeOf, startTestServer, times } from './support/server';
+
+const server = await startTestServer();
+const moderator = await signUp(server, 'moderator');
+afterEach(() => vi.restoreAllMocks());
+
+async function refundedSale(method = 'online') {
+  await runSweeps(server);
+  const sale = await saleAt(server, 'rejected', { method });
+  return { ...sale, refund: sale.order.refunds[0] };
+}
+
+const refundSeenBy = async (person, { order }) => (await readOrder(person, order)).refunds[0];
+const markSent = (person, { refund }) =>
+  person.api.post(`/refunds/${refund.id}/mark-sent`).send({ bankReference: 'VIR-77' });
+const giveIban = ({ buyer, refund }) =>
+  buyer.api.post(`/refunds/${refund.id}/give-iban`).send({ iban: '17000000000000000233' });
+
+describe('online money', () => {
+  test('goes back through the gateway', async () => {
+    const sale = await refundedSale();
+    await runSweeps(server);
+    expect(await refundSeenBy(sale.buyer, sale)).toMatchObject({ status: 'sent' });
+    expect(await server.gateway.readPayment(sale.order.paymentRef)).toMatchObject({
+      status: 'refunded',
+    });
+  });
+
+  test('stays due for as long as the gateway fails', async () => {
+    const sale = await refundedSale();
+    server.gateway.faults.refund = 'fails';
+    await runSweeps(server);
+    expect(await refundSeenBy(sale.buyer, sale)).toMatchObject({ status: 'due' });
+  });
+
+  test('is tried again later', async () => {
+    const sale = await refundedSale();
+    server.gateway.faults.outage = 'down';
+    await runSweeps(server);
+    server.gateway.faults = {};
+    await letTimePass(server, { minutes: 30 });
+    expect(await refundSeenBy(sale.buyer, sale)).toMatchObject({ status: 'sent' });
+  });
+
+  test('is not refunded again when the gateway’s answer was lost', async () => {
+    const sale = await refundedSale();
+    const refundPayment = vi.spyOn(server.gateway, 'refundPayment');
+    server.gateway.faults.refund = 'loses-its-answer';
+    await runSweeps(server);
+    await letTimePass(server, { minutes: 30 });
+    expect(refundPayment).toHaveBeenCalledOnce();
+    expect(await refundSeenBy(sale.buyer, sale)).toMatchObject({ status: 'sent' });
+  });
+
+  test('is refunded once by several workers at once', async () => {
+    await refundedSale();
+    const refundPayment = vi.spyOn(server.gateway, 'refundPayment');
+    await times(3, () => runSweeps(server));
+    expect(refundPayment).toHaveBeenCalledOnce();
+  });
+
+  test('cannot also be sent by hand while the gateway has it', async () => {
+    expect(await outcomeOf(markSent(moderator, await refundedSale()))).toBe(
+      '422 refund_is_automatic',
+    );
+  });
+
+  test.each([
+    [{ refund: 'unsupported' }, 1],
+    [{ refund: 'fails' }, 7],
+    [{ outage: 'down' }, 7],
+  ])(
+    'waits for a moderator when the gateway has the fault %j over %i sweeps',
+    async (faults, sweeps) => {
+      const { refund } = await refundedSale();
+      server.gateway.faults = faults;
+      for (let sweep = 0; sweep < sweeps; sweep += 1) await letTimePass(server, { minutes: 30 });
+      expect(await idsOf(moderator.api.get('/moderation/refunds'))).toContain(refund.id);
+    },
+  );
+
+  test('sent by hand keeps the buyer’s IBAN from the seller', async () => {
+    const sale = await refundedSale();
+    server.gateway.faults.refund = 'unsupported';
+    await runSweeps(server);
+    await giveIban(sale).expect(200);
+    expect(await refundSeenBy(sale.seller, sale)).toMatchObject({ iban: null });
+  });
+});
+
+describe('a transfer', () => {
+  test('is listed for the shop that owes it', async () => {
+    const { seller, order } = await refundedSale('transfer');
+    expect(await itemsOf(seller.api.get('/refunds'))).toMatchObject([
+      { orderId: order.id, owedBy: 'shop', status: 'due' },
+    ]);
+  });
+
+  test('cannot be marked refunded before the buyer gives an account', async () => {
+    const sale = await refundedSale('transfer');
+    expect(await outcomeOf(markSent(sale.seller, sale))).toBe('422 refund_needs_iban');
+  });
+
+  test('shows the seller the account that the buyer gave', async () => {
+    const sale = await refundedSale('transfer');
+    await giveIban(sale);
+    expect(await refundSeenBy(sale.seller, sale)).toMatchObject({
+      iban: 'TN5917000000000000000233',
+      actions: ['mark-sent'],
+    });
+  });
+
+  test('shows the buyer the bank reference once the seller has sent it', async () => {
+    const sale = await refundedSale('transfer');
+    await giveIban(sale);
+    await markSent(sale.seller, sale);
+    expect(await refundSeenBy(sale.buyer, sale)).toMatchObject({
+      status: 'sent',
+      bankReference: 'VIR-77',
+    });
+  });
+
+  test('is marked refunded once', async () => {
+    const sale = await refundedSale('transfer');
+    await giveIban(sale);
+    const outcomes = await times(2, () => outcomeOf(markSent(sale.seller, sale)));
+    expect(outcomes.toSorted()).toEqual(['200', '422 already_sent']);
+  });
+});
