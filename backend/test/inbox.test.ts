@@ -79,7 +79,7 @@ describe('push', () => {
   test('carries one copy of each new item, in the account’s language', async () => {
     const sale = await listeningBuyer();
     expect(await pushedAfterAcceptance(sale)).toEqual([
-      `Order ${sale.order.reference} is accepted and being prepared.`,
+      `Order \u2066${sale.order.reference}\u2069 is accepted and being prepared.`,
     ]);
   });
 

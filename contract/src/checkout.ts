@@ -5,7 +5,7 @@ import { orderSchema } from './order';
 
 export const addressSchema = z.object({
   name: textSchema(2, limits.nameLength),
-  line: textSchema(3, 200),
+  line: textSchema(3, limits.streetLength),
   city: textSchema(2, limits.titleLength),
   postal: postalCodeSchema,
   phone: phoneSchema,

@@ -46,3 +46,16 @@ export function capitalOf(governorate: Governorate): Coordinates {
   const { lat, lng } = governorateFacts[governorate];
   return { lat, lng };
 }
+
+/** A suggestion only: borders do not run midway between capitals. */
+export function nearestGovernorate(spot: Coordinates): Governorate {
+  // At Tunisia's latitude a degree of longitude is this much shorter than one of latitude.
+  const longitudeScale = 0.82;
+  function distanceTo(governorate: Governorate): number {
+    const { lat, lng } = governorateFacts[governorate];
+    return Math.hypot(lat - spot.lat, (lng - spot.lng) * longitudeScale);
+  }
+  return governorates.reduce((nearest, other) =>
+    distanceTo(other) < distanceTo(nearest) ? other : nearest,
+  );
+}

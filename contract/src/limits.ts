@@ -11,6 +11,7 @@ export const limits = {
   pageRows: 50,
   titleLength: 80,
   nameLength: 120,
+  streetLength: 200,
   descriptionLength: 2000,
   reviewLength: 1000,
   reasonLength: 500,

@@ -3,3 +3,7 @@ export const appLinks = {
   signInReturn: 'yedina://sign-in',
   paymentReturn: 'yedina://payment-return',
 } as const;
+
+export function ticketIn(link: string): string | null {
+  return /^yedina:\/\/sign-in\/?\?ticket=([\w-]+)/.exec(link)?.[1] ?? null;
+}

@@ -1,5 +1,6 @@
+import { leftToRight } from './direction';
 import type { Locale } from './locale';
-import { leftToRight, plainDigits } from './typing';
+import { plainDigits } from './typing';
 
 const millimesPerDinar = 1000;
 

@@ -5,6 +5,7 @@ import { photoKeysSchema } from './media';
 import { pageQuerySchema } from './page';
 import { problem } from './problems';
 import { shopSchema } from './shop';
+import type { Text } from './texts';
 
 export const categories = [
   'jewelry',
@@ -15,6 +16,15 @@ export const categories = [
   'gifts',
 ] as const;
 export type Category = (typeof categories)[number];
+
+export const categoryNames = {
+  jewelry: { fr: 'Bijoux', ar: 'حلي', en: 'Jewellery' },
+  bags: { fr: 'Sacs', ar: 'حقائب', en: 'Bags' },
+  home_decor: { fr: 'Décoration', ar: 'ديكور', en: 'Home decor' },
+  textiles: { fr: 'Textiles', ar: 'منسوجات', en: 'Textiles' },
+  pottery: { fr: 'Poterie', ar: 'فخار', en: 'Pottery' },
+  gifts: { fr: 'Cadeaux', ar: 'هدايا', en: 'Gifts' },
+} as const satisfies Record<Category, Text>;
 
 export const productStatuses = ['draft', 'published', 'hidden'] as const;
 export type ProductStatus = (typeof productStatuses)[number];

@@ -1,28 +1,28 @@
-import { createInstance, type i18n as Translator, type ResourceLanguage } from 'i18next';
-import { defaultLocale, locales, localeSchema, type Locale } from './locale';
+import { createInstance, type i18n as Translator } from 'i18next';
+import { isolateIfForeign, leftToRight } from './direction';
+import type { Locale } from './locale';
 import { formatMoney } from './money';
 import type { CountedText, Texts } from './texts';
 
-/** An i18next instance over side-by-side texts. `{{total, money}}` formats millimes. */
-export function createTranslator(areas: Record<string, Texts>): Translator {
-  const translator = createInstance();
-  void translator.init({
-    lng: defaultLocale,
-    resources: Object.fromEntries(locales.map((locale) => [locale, resourcesIn(locale, areas)])),
-    initAsync: false,
-    // Text is escaped where it enters a web page, and nowhere else.
-    interpolation: { escapeValue: false },
-  });
-  translator.services.formatter?.add('money', (millimes: number, language) =>
-    formatMoney(millimes, localeSchema.parse(language)),
-  );
-  return translator;
-}
-
-function resourcesIn(locale: Locale, areas: Record<string, Texts>): ResourceLanguage {
-  return Object.fromEntries(
+/**
+ * An i18next instance for one language of the side-by-side texts.
+ * `{{total, money}}` formats millimes, and `{{reference, code}}` marks what is spelled out.
+ */
+export function createTranslator(areas: Record<string, Texts>, locale: Locale): Translator {
+  const translation = Object.fromEntries(
     Object.entries(areas).map(([area, texts]) => [area, textsIn(locale, texts)]),
   );
+  const translator = createInstance();
+  void translator.init({
+    lng: locale,
+    resources: { [locale]: { translation } },
+    initAsync: false,
+    // In place of HTML escaping, which is done where text enters a web page.
+    interpolation: { escape: (value) => isolateIfForeign(value, locale) },
+  });
+  translator.services.formatter?.add('money', (millimes: number) => formatMoney(millimes, locale));
+  translator.services.formatter?.add('code', leftToRight);
+  return translator;
 }
 
 function textsIn(locale: Locale, texts: Texts): Record<string, string> {

@@ -17,7 +17,7 @@ export class Refusal extends Error {
 }
 
 export function fieldMessage(code: RefusalCode, values?: TextValues): FieldMessages[string] {
-  return (locale) => translate(locale, `refusals:${code}`, values);
+  return (locale) => translate(locale, `refusals.${code}`, values);
 }
 
 export function found<Row>(row: Row | undefined): Row {

@@ -8,11 +8,15 @@ import { wordTexts } from './words';
 const areas = { notices: noticeTexts, pages: pageTexts, refusals: refusalTexts, words: wordTexts };
 type Areas = typeof areas;
 
-type TextKey = { [Area in keyof Areas]: `${Area}:${keyof Areas[Area] & string}` }[keyof Areas];
+type TextKey = { [Area in keyof Areas]: `${Area}.${keyof Areas[Area] & string}` }[keyof Areas];
 export type TextValues = Record<string, string | number>;
 
-const translator = createTranslator(areas);
+const translators = {
+  fr: createTranslator(areas, 'fr'),
+  ar: createTranslator(areas, 'ar'),
+  en: createTranslator(areas, 'en'),
+};
 
 export function translate(locale: Locale, key: TextKey, values: TextValues = {}): string {
-  return translator.t(key, { lng: locale, replace: values });
+  return translators[locale].t(key, { replace: values });
 }

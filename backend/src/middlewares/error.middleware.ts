@@ -39,7 +39,7 @@ function toRefusal(error: unknown): Refusal {
 }
 
 function toErrorBody({ code, values, fields }: Refusal, locale: Locale): ErrorBody {
-  const message = translate(locale, `refusals:${code}`, values);
+  const message = translate(locale, `refusals.${code}`, values);
   if (!fields) return { error: { code, message } };
   const worded = Object.entries(fields).map(
     ([name, messageIn]) => [name, messageIn(locale)] as const,

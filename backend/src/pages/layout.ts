@@ -25,7 +25,7 @@ interface PageParts {
 }
 
 export function layout({ locale, title, body, head = '' }: PageParts): string {
-  const appName = translate(locale, 'pages:appName');
+  const appName = translate(locale, 'pages.appName');
   return `<!doctype html>
 <html lang="${locale}" dir="${locale === 'ar' ? 'rtl' : 'ltr'}">
 <head>

@@ -8,9 +8,9 @@ export function returnPage(appLink: string, locale: Locale): string {
   const link = escapeHtml(appLink);
   return layout({
     locale,
-    title: translate(locale, 'pages:returnTitle'),
+    title: translate(locale, 'pages.returnTitle'),
     head: `<meta http-equiv="refresh" content="0; url=${link}">`,
-    body: `<p>${translate(locale, 'pages:returnBody')}</p>
-<a class="button" href="${link}">${translate(locale, 'pages:returnLink')}</a>`,
+    body: `<p>${translate(locale, 'pages.returnBody')}</p>
+<a class="button" href="${link}">${translate(locale, 'pages.returnLink')}</a>`,
   });
 }

@@ -1,7 +1,6 @@
 import { and, eq, lte, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
 import { idempotencyKeys } from '../db/idempotency.schema';
-import { onlyRow } from './rows';
 
 interface KeyUse {
   userId: string;
@@ -34,8 +33,12 @@ export async function saveCreatedIds(
   await transaction.update(idempotencyKeys).set({ createdIds }).where(matches(use));
 }
 
-export async function getCreatedIds(database: Queryable, use: KeyUse): Promise<string[]> {
-  return onlyRow(await database.select().from(idempotencyKeys).where(matches(use))).createdIds;
+export async function findCreatedIds(
+  database: Queryable,
+  use: KeyUse,
+): Promise<string[] | undefined> {
+  const [row] = await database.select().from(idempotencyKeys).where(matches(use));
+  return row?.createdIds;
 }
 
 export async function deleteKeysUsedBefore(database: Queryable, cutoff: Date): Promise<void> {

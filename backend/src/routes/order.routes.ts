@@ -7,7 +7,7 @@ import type { Dependencies } from '../dependencies';
 import { parseInput } from '../errors/parse-input';
 import { signedInUser } from '../middlewares/session.middleware';
 import { listOwnOrders } from '../repositories/full-order.repository';
-import { checkOut } from '../services/checkout.service';
+import { checkOut, readCheckout } from '../services/checkout.service';
 import {
   acceptOrder,
   cancelOrder,
@@ -30,6 +30,10 @@ export function addOrderRoutes(router: Router, dependencies: Dependencies): void
     response
       .status(201)
       .json(await checkOut(dependencies, creator, parseInput(checkoutSchema, request.body)));
+  });
+
+  router.get('/checkouts/:id', async (request, response) => {
+    response.json(await readCheckout(dependencies, signedInUser(request), idOf(request)));
   });
 
   router.get('/orders', async (request, response) => {

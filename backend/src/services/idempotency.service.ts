@@ -1,6 +1,7 @@
 import type { Transaction } from '../db/database';
 import type { Dependencies } from '../dependencies';
-import { claimKey, getCreatedIds, saveCreatedIds } from '../repositories/idempotency.repository';
+import { found } from '../errors/refusal';
+import { claimKey, findCreatedIds, saveCreatedIds } from '../repositories/idempotency.repository';
 import { onlyRow } from '../repositories/rows';
 import type { Account } from '../repositories/user.repository';
 
@@ -22,7 +23,7 @@ export function createAllOnce(
 
     const use = { userId: user.id, operation, key: idempotencyKey };
     const isFirstUse = await claimKey(transaction, use, clock.now());
-    if (!isFirstUse) return getCreatedIds(transaction, use);
+    if (!isFirstUse) return found(await findCreatedIds(transaction, use));
 
     const ids = await create(transaction);
     await saveCreatedIds(transaction, use, ids);

@@ -77,7 +77,7 @@ async function openAttempt(
   const request = {
     attemptReference: attempt.id.replaceAll('-', ''),
     amountMillimes: order.totalMillimes,
-    description: translate(locale, 'words:paymentDescription', {
+    description: translate(locale, 'words.paymentDescription', {
       reference: order.reference,
       shop: order.shopName,
     }),

@@ -31,7 +31,7 @@ export async function enrolIdentity(
   dependencies: Dependencies,
   { provider, identityProvider, identity, preferences }: Enrolment,
 ): Promise<string> {
-  const name = identity.name ?? translate(preferences.locale ?? defaultLocale, 'words:unnamedUser');
+  const name = identity.name ?? translate(preferences.locale ?? defaultLocale, 'words.unnamedUser');
   const user = await upsertUser(
     dependencies.database,
     { provider, subject: identity.subject, createdAt: dependencies.clock.now() },

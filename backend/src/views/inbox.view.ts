@@ -7,7 +7,7 @@ export function toInboxItem(item: InboxItemRow, locale: Locale): InboxItem {
   return {
     id: item.id,
     kind: item.kind,
-    text: translate(locale, `notices:${item.kind}`, item.values),
+    text: translate(locale, `notices.${item.kind}`, item.values),
     subject: { type: item.subjectType, id: item.subjectId },
     orderId: item.orderId,
     isRead: item.isRead,

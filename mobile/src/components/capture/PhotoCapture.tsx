@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Picture } from '../../device/photos';
+import type { DraftPhoto } from '../../stores/drafts.store';
+import { FocusMemory } from '../layout/focus-memory';
+import { Frame } from '../layout/Frame';
+import { Header } from '../layout/Header';
+import { Stack } from '../layout/Stack';
+import { CameraStep } from './CameraStep';
+import { CropStep } from './CropStep';
+
+interface PhotoCaptureProps {
+  onPhoto: (photo: DraftPhoto) => void;
+  onClose: () => void;
+}
+
+/** Takes or picks one photo, then frames it. */
+export function PhotoCapture({ onPhoto, onClose }: PhotoCaptureProps): ReactNode {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const [picture, setPicture] = useState<Picture | null>(null);
+  const goBack = picture ? (): void => setPicture(null) : onClose;
+
+  function finish(photo: DraftPhoto): void {
+    onPhoto(photo);
+    onClose();
+  }
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={goBack}>
+      <FocusMemory value={null}>
+        <Frame>
+          <Stack
+            aria-modal
+            onAccessibilityEscape={goBack}
+            grows
+            gap={0}
+            style={{ paddingBottom: bottom }}
+          >
+            <Header
+              title={t(picture ? 'photos.cropTitle' : 'photos.cameraTitle')}
+              onBack={goBack}
+            />
+            {picture ? (
+              <CropStep key={picture.uri} picture={picture} onTurned={setPicture} onDone={finish} />
+            ) : (
+              <CameraStep onPicture={setPicture} />
+            )}
+          </Stack>
+        </Frame>
+      </FocusMemory>
+    </Modal>
+  );
+}

@@ -1,0 +1,77 @@
+import { use, useRef, type ReactNode } from 'react';
+import {
+  Pressable,
+  type HostInstance,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { useSpokenForm } from '../../hooks/feedback';
+import { useDevice } from '../../providers/runtime-context';
+import { useTheme } from '../../theme/styles';
+import { FocusMemory } from '../layout/focus-memory';
+
+const SpringingPressable = Animated.createAnimatedComponent(Pressable);
+
+export interface TappableProps extends Pick<
+  PressableProps,
+  'aria-checked' | 'aria-selected' | 'aria-busy'
+> {
+  /** What a screen reader says. */
+  label: string;
+  hint?: string;
+  role?: 'button' | 'link' | 'tab' | 'radio' | 'switch';
+  onPress: () => void;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Every control is built on this one, and so has a label, a role and room for a thumb. */
+export function Tappable({
+  label,
+  hint,
+  role = 'button',
+  onPress,
+  isDisabled,
+  style,
+  ...pressable
+}: TappableProps): ReactNode {
+  const { haptics } = useDevice();
+  const { target } = useTheme();
+  const lastUsedRef = use(FocusMemory);
+  const view = useRef<HostInstance>(null);
+  const shrinkage = useReducedMotion() ? 0 : 0.04;
+  const pressure = useSharedValue(0);
+  const pressed = useAnimatedStyle(() => ({
+    opacity: 1 - 0.2 * pressure.get(),
+    transform: [{ scale: 1 - shrinkage * pressure.get() }],
+  }));
+
+  function press(): void {
+    if (lastUsedRef) lastUsedRef.current = view.current;
+    haptics.tap();
+    onPress();
+  }
+
+  return (
+    <SpringingPressable
+      {...pressable}
+      ref={view}
+      role={role}
+      aria-label={useSpokenForm()(label)}
+      accessibilityHint={hint}
+      disabled={isDisabled}
+      onPress={press}
+      onPressIn={() => pressure.set(withSpring(1))}
+      onPressOut={() => pressure.set(withSpring(0))}
+      style={[{ minWidth: target, minHeight: target }, style, pressed]}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeFailure } from '../../lib/describe-failure';
+import { refusalCodeOf } from '../../services/call-failure';
+import { pageMargin } from '../../theme/theme';
+import { Button } from '../controls/Button';
+import { Body } from '../layout/Screen';
+import { Stack } from '../layout/Stack';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+import { Skeleton, type SkeletonShape } from './Skeleton';
+
+type QueryState = Pick<UseQueryResult, 'error' | 'fetchStatus' | 'isRefetchError'> & {
+  refetch(): Promise<unknown>;
+};
+
+interface LoadedProps<Data> {
+  query: UseQueryResult<Data>;
+  skeleton?: SkeletonShape;
+  children: (data: Data) => ReactNode;
+}
+
+/** A screen's content once it has data, and its loading, error and offline states until then. */
+export function Loaded<Data>({
+  query,
+  skeleton = 'cards',
+  children,
+}: LoadedProps<Data>): ReactNode {
+  // An old copy is better than nothing, unless the server says that the thing is gone.
+  if (query.data === undefined || refusalCodeOf(query.error) === 'not_found') {
+    return (
+      <Body>
+        <NoData query={query} skeleton={skeleton} />
+      </Body>
+    );
+  }
+  return (
+    <>
+      {query.isRefetchError && (
+        <Stack style={{ padding: pageMargin }}>
+          <RefreshFailure query={query} />
+        </Stack>
+      )}
+      {children(query.data)}
+    </>
+  );
+}
+
+export function NoData({
+  query,
+  skeleton,
+}: {
+  query: QueryState;
+  skeleton: SkeletonShape;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (query.fetchStatus === 'paused') {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title={t('states.offlineTitle')}
+        message={t('states.offlineMessage')}
+      />
+    );
+  }
+  if (!query.error || query.fetchStatus === 'fetching') return <Skeleton shape={skeleton} />;
+  return <FailedState error={query.error} onRetry={() => void query.refetch()} />;
+}
+
+export function FailedState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (refusalCodeOf(error) === 'not_found') {
+    return (
+      <EmptyState icon="search" title={t('states.goneTitle')} message={describeFailure(error, t)} />
+    );
+  }
+  return (
+    <EmptyState
+      icon="alert-circle"
+      tone="error"
+      title={t('states.failedTitle')}
+      message={describeFailure(error, t)}
+    >
+      <Button label={t('states.retry')} icon="refresh-cw" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+/** Says that what is shown may be old. */
+export function RefreshFailure({ query }: { query: QueryState }): ReactNode {
+  const { t } = useTranslation();
+  if (!query.isRefetchError) return null;
+  return (
+    <>
+      <Notice
+        tone="warning"
+        isAnnounced
+      >{`${t('states.notRefreshed')} ${describeFailure(query.error, t)}`}</Notice>
+      <Button
+        kind="plain"
+        label={t('states.retry')}
+        onPress={() => void query.refetch()}
+        isBusy={query.fetchStatus === 'fetching'}
+      />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { formatMoney } from '@yedina/contract/money';
+import type { Product } from '@yedina/contract/product';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { phrase } from '../../lib/sentences';
+import { useStack } from '../../navigation/hooks';
+import { useLocale } from '../../providers/runtime-context';
+import { cardSurface, themedStyles } from '../../theme/styles';
+import { radius } from '../../theme/theme';
+import { Tappable } from '../controls/Tappable';
+import { Row, Stack } from '../layout/Stack';
+import { Photo } from '../pictures/Photo';
+import { Rating, useRatingLabel } from '../text/Rating';
+import { Text } from '../text/Text';
+
+export const ProductCard = memo(function ProductCard({ product }: { product: Product }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const stack = useStack();
+  const price = formatMoney(product.priceMillimes, useLocale());
+  const soldOut = product.stock === 0 && t('market.soldOut');
+  const label = phrase(
+    product.title,
+    price,
+    t('market.madeBy', { shop: product.shop.name }),
+    useRatingLabel(product),
+    soldOut,
+  );
+
+  return (
+    <Tappable
+      label={label}
+      onPress={() => stack.push('Product', { productId: product.id })}
+      style={styles.card}
+    >
+      <Photo photoKey={product.photoKeys[0]} size="card" />
+      {soldOut && (
+        <View style={styles.soldOut}>
+          <Text variant="label" tone="inverse">
+            {soldOut}
+          </Text>
+        </View>
+      )}
+      <Stack gap={4} style={styles.words}>
+        <Stack gap={0}>
+          <Text variant="small" tone="soft" lines={1}>
+            {product.shop.name}
+          </Text>
+          <Text lines={2}>{product.title}</Text>
+        </Stack>
+        <Row isSpread wraps gap={4}>
+          <Text variant="strong" tone="bronze">
+            {price}
+          </Text>
+          <Rating of={product} isBrief />
+        </Row>
+      </Stack>
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles((theme) => ({
+  card: { ...cardSurface(theme), flexGrow: 1, overflow: 'hidden' },
+  words: { flexGrow: 1, justifyContent: 'space-between', padding: 12 },
+  soldOut: {
+    position: 'absolute',
+    top: 8,
+    start: 8,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: theme.colours.ink,
+  },
+}));

@@ -1,0 +1,7 @@
+import Constants from 'expo-constants';
+import { z } from 'zod';
+
+/** What `app.config.ts` took from the environment when the app was built. */
+export const buildSettings = z
+  .object({ apiUrl: z.string(), hasAndroidMapKey: z.boolean() })
+  .parse(Constants.expoConfig?.extra);

@@ -1,0 +1,85 @@
+import type { Provider, Session } from '@yedina/contract/auth';
+import { ticketIn } from '@yedina/contract/links';
+import { preferencesSchema } from '@yedina/contract/user';
+import type { Runtime } from '../providers/runtime';
+import { endSession, signInWithTicket, startSignIn } from '../services/auth';
+import { emptyCart } from '../stores/cart.store';
+import { signedOut } from '../stores/session.store';
+
+/** False if the user turned back before the end. */
+export async function signIn(runtime: Runtime, provider: Provider): Promise<boolean> {
+  const { api, device, session } = runtime;
+  const verifier = `${device.crypto.randomId()}${device.crypto.randomId()}`;
+  await session.setState({ signInUnderWay: { provider, verifier } });
+  const { authorizationUrl } = await startSignIn(api, {
+    provider,
+    challenge: await device.crypto.sha256(verifier),
+  });
+  return finishSignIn(runtime, await device.links.openSignIn(authorizationUrl));
+}
+
+/** Takes the link that the browser came back with, which may also be what started the app. */
+export async function finishSignIn(runtime: Runtime, link: string | null): Promise<boolean> {
+  const { signInUnderWay } = runtime.session.getState();
+  const ticket = link && ticketIn(link);
+  if (!ticket || !signInUnderWay) return false;
+
+  const { locale, unsavedPreferences } = runtime.settings.getState();
+  const session = await signInWithTicket(
+    runtime.api,
+    { ticket, verifier: signInUnderWay.verifier },
+    { ...unsavedPreferences, locale },
+  );
+  await enter(runtime, session, signInUnderWay.provider);
+  return true;
+}
+
+async function enter(
+  runtime: Runtime,
+  { token, user }: Session,
+  provider: Provider,
+): Promise<void> {
+  const { session, settings } = runtime;
+  const { ownerId } = session.getState();
+  if (ownerId !== null && ownerId !== user.id) await wipeBelongings(runtime);
+  settings.setState({
+    ...preferencesSchema.parse(user),
+    unsavedPreferences: {},
+    lastProvider: provider,
+  });
+  await session.setState({ token, user, ownerId: user.id, isGuest: false, signInUnderWay: null });
+}
+
+export async function signOut(runtime: Runtime): Promise<void> {
+  // Not awaited: offline, the phone still has to forget the user, and with them the only token.
+  endSession(runtime.api).catch(() => undefined);
+  await forgetUser(runtime);
+}
+
+export async function forgetUser(runtime: Runtime): Promise<void> {
+  const { session } = runtime;
+  // The owner goes last: if the app dies in between, the next user's sign-in finishes the wipe.
+  await session.setState({ ...signedOut, ownerId: session.getState().ownerId });
+  await wipeBelongings(runtime);
+  await session.setState({ ownerId: null });
+}
+
+/** The cart and the drafts wait for the same user to sign in again. */
+export function endExpiredSession(runtime: Runtime): void {
+  const { session } = runtime;
+  session.setState({ ...signedOut, hasExpired: true, ownerId: session.getState().ownerId });
+  void forgetAnswers(runtime);
+}
+
+async function wipeBelongings(runtime: Runtime): Promise<void> {
+  const { cart, drafts, device } = runtime;
+  void forgetAnswers(runtime);
+  await cart.setState(emptyCart);
+  await drafts.setState({ drafts: [] });
+  device.files.removeAll();
+}
+
+async function forgetAnswers({ queryClient, queryCache, device }: Runtime): Promise<void> {
+  queryClient.removeQueries();
+  await Promise.all([queryCache.persister.removeClient(), device.photos.forgetDownloaded()]);
+}

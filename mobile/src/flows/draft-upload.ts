@@ -1,0 +1,68 @@
+import type { Product, ProductDetails, ProductStatus } from '@yedina/contract/product';
+import { changedFields } from '../lib/changed-fields';
+import { productFormSchema } from '../lib/product-form';
+import type { Runtime } from '../providers/runtime';
+import { refusalCodeOf } from '../services/call-failure';
+import { changeProduct, createProduct } from '../services/products';
+import { changeDraft, discardDraft, type Draft, type DraftPhoto } from '../stores/drafts.store';
+import { uploadPhotos } from './photo-upload';
+
+/** Sends a draft's photos and then the product. Cut at any point, it can safely run again. */
+export async function uploadDraft(
+  runtime: Runtime,
+  draft: Draft,
+  status: ProductStatus,
+): Promise<Product> {
+  const { drafts, uploads, device } = runtime;
+  uploads.setState({ [draft.id]: 0 });
+  try {
+    const { photos, price: priceMillimes, ...fields } = productFormSchema.parse(draft.typed);
+    const photoKeys = await uploadPhotos(runtime, photos, {
+      onProgress: (fraction) => uploads.setState({ [draft.id]: fraction }),
+      onUploaded: (uploaded) =>
+        changePhotos(runtime, draft, (photo) => (photo.id === uploaded.id ? uploaded : photo)),
+    });
+    const details = { ...fields, priceMillimes, photoKeys, status };
+    const product = draft.original
+      ? await changeProduct(runtime.api, draft.id, changedFields(draft.original, details))
+      : await createOnce(runtime, draft, details);
+    await discardDraft(drafts, device.files, draft.id);
+    return product;
+  } catch (error) {
+    // The server clears out uploads that stay unattached, so the next try sends them afresh.
+    if (refusalCodeOf(error) === 'photo_unknown') {
+      await changePhotos(runtime, draft, (photo) =>
+        photo.fileName ? { ...photo, id: device.crypto.randomId(), key: null } : photo,
+      );
+    }
+    throw error;
+  } finally {
+    uploads.setState({ [draft.id]: undefined });
+  }
+}
+
+/** If an earlier try did reach the server, its product comes back and is brought up to date. */
+async function createOnce(
+  { api, drafts }: Runtime,
+  draft: Draft,
+  details: ProductDetails,
+): Promise<Product> {
+  const sentStocks = [...draft.sentStocks, details.stock];
+  await changeDraft(drafts, draft.id, () => ({ sentStocks }));
+  const product = await createProduct(api, details, draft.id);
+
+  // A stock that differs although the seller never changed it means that a piece has sold.
+  const stock = sentStocks.every((sent) => sent === details.stock) ? product.stock : details.stock;
+  const changes = changedFields<ProductDetails>(product, { ...details, stock });
+  return Object.keys(changes).length > 0 ? changeProduct(api, product.id, changes) : product;
+}
+
+function changePhotos(
+  { drafts }: Runtime,
+  draft: Draft,
+  change: (photo: DraftPhoto) => DraftPhoto,
+): Promise<void> {
+  return changeDraft(drafts, draft.id, ({ typed }) => ({
+    typed: { ...typed, photos: typed.photos.map(change) },
+  }));
+}

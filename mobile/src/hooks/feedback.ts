@@ -1,0 +1,28 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { spokenForm } from '../lib/spoken-form';
+import { useRuntime } from '../providers/runtime-context';
+
+export function useSpokenForm(): (text: string) => string {
+  const { t } = useTranslation();
+  return (text) => spokenForm(text, t);
+}
+
+/** Has a screen reader say a text when it appears, and again whenever it changes. */
+export function useAnnouncement(text: string | null | undefined): void {
+  const { device } = useRuntime();
+  const spoken = useSpokenForm();
+  const announce = useEffectEvent((news: string) => device.screenReader.announce(spoken(news)));
+  useEffect(() => {
+    if (text) announce(text);
+  }, [text]);
+}
+
+/** Confirms something that worked: shown, announced and felt. */
+export function useConfirmation(): (text: string) => void {
+  const { toast, device } = useRuntime();
+  return (text) => {
+    device.haptics.success();
+    toast.setState({ text });
+  };
+}

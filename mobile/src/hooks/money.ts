@@ -1,0 +1,36 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { Payout } from '@yedina/contract/payout';
+import type { Refund } from '@yedina/contract/refund';
+import { useRuntime } from '../providers/runtime-context';
+import { fetchPayouts, markPayoutSent } from '../services/payouts';
+import { fetchRefunds, giveRefundIban, markRefundSent } from '../services/refunds';
+import { usePagedQuery, type PagedQuery } from './queries';
+
+export function usePayouts(): PagedQuery<Payout> {
+  const { api } = useRuntime();
+  return usePagedQuery(['payouts'], (cursor) => fetchPayouts(api, cursor));
+}
+
+export function useMarkPayoutSent(payoutId: string): UseMutationResult<Payout, Error, string> {
+  const { api } = useRuntime();
+  return useMutation({
+    mutationFn: (bankReference) => markPayoutSent(api, payoutId, bankReference),
+  });
+}
+
+export function useRefunds(): PagedQuery<Refund> {
+  const { api } = useRuntime();
+  return usePagedQuery(['refunds'], (cursor) => fetchRefunds(api, cursor));
+}
+
+export function useGiveRefundIban(refundId: string): UseMutationResult<Refund, Error, string> {
+  const { api } = useRuntime();
+  return useMutation({ mutationFn: (iban) => giveRefundIban(api, refundId, iban) });
+}
+
+export function useMarkRefundSent(refundId: string): UseMutationResult<Refund, Error, string> {
+  const { api } = useRuntime();
+  return useMutation({
+    mutationFn: (bankReference) => markRefundSent(api, refundId, bankReference),
+  });
+}

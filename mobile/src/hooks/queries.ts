@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  onlineManager,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Page } from '@yedina/contract/page';
+import { useSyncExternalStore } from 'react';
+import { useRuntime } from '../providers/runtime-context';
+import { fetchHealth } from '../services/health';
+
+/** A query that rests while its screen is out of view, and catches up when it comes back. */
+export function useScreenQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
+  return useQuery({ ...options, subscribed: useIsFocused() });
+}
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  fetchPage: (cursor?: string) => Promise<Page<Item>>,
+): PagedQuery<Item> {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: allItems,
+    subscribed: useIsFocused(),
+    // A refresh fetches every page again, which a long list should not cost at each return.
+    staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 1 ? 5 * 60_000 : 5000),
+  });
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+/** True until the server says that it has no payment gateway. */
+export function useHasOnlinePayment(): boolean {
+  const { api } = useRuntime();
+  const { data } = useScreenQuery({
+    queryKey: ['health'],
+    queryFn: () => fetchHealth(api),
+    staleTime: 60 * 60_000,
+  });
+  return data?.onlinePayment ?? true;
+}

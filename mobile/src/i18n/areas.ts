@@ -1,0 +1,54 @@
+import { categoryNames } from '@yedina/contract/product';
+import { account } from './texts/account';
+import { cart } from './texts/cart';
+import { checkout } from './texts/checkout';
+import { common } from './texts/common';
+import { inbox } from './texts/inbox';
+import { market } from './texts/market';
+import { moderator } from './texts/moderator';
+import { money } from './texts/money';
+import { nextSteps } from './texts/next-steps';
+import { orderEvents } from './texts/order-events';
+import { orderMoves } from './texts/order-moves';
+import { orders } from './texts/orders';
+import { payouts } from './texts/payouts';
+import { photos } from './texts/photos';
+import { places } from './texts/places';
+import { products } from './texts/products';
+import { refunds } from './texts/refunds';
+import { reviews } from './texts/reviews';
+import { seller } from './texts/seller';
+import { settings } from './texts/settings';
+import { shopForm } from './texts/shop-form';
+import { states } from './texts/states';
+import { tabs } from './texts/tabs';
+import { voice } from './texts/voice';
+
+/** Every text of the app: `t('cart.title')` reads `title` in `texts/cart.ts`. */
+export const areas = {
+  categories: categoryNames,
+  account,
+  cart,
+  checkout,
+  common,
+  inbox,
+  market,
+  moderator,
+  money,
+  nextSteps,
+  orderEvents,
+  orderMoves,
+  orders,
+  payouts,
+  photos,
+  places,
+  products,
+  refunds,
+  reviews,
+  seller,
+  settings,
+  shopForm,
+  states,
+  tabs,
+  voice,
+};

@@ -1,0 +1,59 @@
+import type { Texts } from '@yedina/contract/texts';
+
+export const checkout = {
+  title: { fr: 'Livraison et paiement', ar: 'التوصيل والدفع', en: 'Delivery and payment' },
+  address: { fr: 'Adresse de livraison', ar: 'عنوان التوصيل', en: 'Delivery address' },
+  recipient: { fr: 'Nom du destinataire', ar: 'اسم المستلم', en: 'Recipient’s name' },
+  street: { fr: 'Rue et numéro', ar: 'النهج والرقم', en: 'Street and number' },
+  city: { fr: 'Ville', ar: 'المدينة', en: 'Town' },
+  postal: { fr: 'Code postal', ar: 'الترقيم البريدي', en: 'Postal code' },
+  phone: { fr: 'Téléphone', ar: 'الهاتف', en: 'Phone' },
+  phoneHelp: { fr: 'Pour le livreur.', ar: 'ليتصل بك عون التوصيل.', en: 'For the courier.' },
+  payment: { fr: 'Paiement', ar: 'الدفع', en: 'Payment' },
+  about_online: {
+    fr: 'Par carte, tout de suite.',
+    ar: 'بالبطاقة، في الحين.',
+    en: 'By card, straight away.',
+  },
+  about_transfer: {
+    fr: 'Sur le compte de la boutique, sous 7 jours.',
+    ar: 'إلى حساب المتجر، خلال 7 أيام.',
+    en: 'To the shop’s account, within 7 days.',
+  },
+  onlineOff: {
+    fr: 'Le paiement en ligne n’est pas encore ouvert.',
+    ar: 'الدفع الإلكتروني غير مفعّل بعد.',
+    en: 'Online payment is not open yet.',
+  },
+  submit_online: {
+    fr: 'Payer {{total, money}}',
+    ar: 'دفع {{total, money}}',
+    en: 'Pay {{total, money}}',
+  },
+  submit_transfer: {
+    fr: 'Commander pour {{total, money}}',
+    ar: 'تأكيد الطلب بمبلغ {{total, money}}',
+    en: 'Order for {{total, money}}',
+  },
+  placedOne: { fr: 'Votre commande', ar: 'طلبك', en: 'Your order' },
+  placedMany: { fr: 'Vos commandes', ar: 'طلباتك', en: 'Your orders' },
+  keepBrowsing: { fr: 'Continuer la visite', ar: 'مواصلة التصفّح', en: 'Keep browsing' },
+  paymentOf: {
+    fr: 'Paiement {{number}} sur {{total}}',
+    ar: 'الدفع {{number}} من {{total}}',
+    en: 'Payment {{number}} of {{total}}',
+  },
+  paid: { fr: 'Paiement reçu. Merci !', ar: 'تم الدفع. شكرا!', en: 'Payment received. Thank you!' },
+  notPaidTitle: { fr: 'Paiement non confirmé', ar: 'الدفع غير مؤكد', en: 'Payment not confirmed' },
+  notPaidMessage: {
+    fr: 'Nous n’avons reçu aucun paiement. Votre commande vous attend.',
+    ar: 'لم يصلنا أي دفع. طلبك في انتظارك.',
+    en: 'We have received no payment. Your order is waiting for you.',
+  },
+  cannotCheck: {
+    fr: 'Impossible de vérifier pour l’instant. Si vous avez payé, la commande se mettra à jour toute seule.',
+    ar: 'تعذّر التحقق حاليا. إن كنت قد دفعت فسيُحدَّث الطلب تلقائيا.',
+    en: 'We cannot check just now. If you paid, the order will update by itself.',
+  },
+  payLater: { fr: 'Payer plus tard', ar: 'الدفع لاحقا', en: 'Pay later' },
+} as const satisfies Texts;

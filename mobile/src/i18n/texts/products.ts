@@ -1,0 +1,81 @@
+import type { Texts } from '@yedina/contract/texts';
+
+export const products = {
+  add: { fr: 'Ajouter un produit', ar: 'إضافة منتج', en: 'Add a product' },
+  new: { fr: 'Nouveau produit', ar: 'منتج جديد', en: 'New product' },
+  edit: { fr: 'Modifier le produit', ar: 'تعديل المنتج', en: 'Edit the product' },
+  seeMine: { fr: 'Voir mes produits', ar: 'عرض منتجاتي', en: 'See my products' },
+  emptyTitle: {
+    fr: 'Tout commence par une photo',
+    ar: 'كل شيء يبدأ بصورة',
+    en: 'It all starts with a photo',
+  },
+  emptyMessage: {
+    fr: 'Photographiez une de vos pièces, donnez-lui un nom et un prix.',
+    ar: 'صوّر إحدى قطعك، ثم أعطها اسما وثمنا.',
+    en: 'Photograph one of your pieces, then give it a name and a price.',
+  },
+  status_draft: { fr: 'Brouillon', ar: 'مسودة', en: 'Draft' },
+  status_published: { fr: 'En vente', ar: 'معروض للبيع', en: 'On sale' },
+  status_hidden: { fr: 'Masqué', ar: 'مخفي', en: 'Hidden' },
+  status_moderated: {
+    fr: 'Masqué par un modérateur',
+    ar: 'أخفاه مشرف',
+    en: 'Hidden by a moderator',
+  },
+  hiddenByModerator: {
+    fr: 'Un modérateur a masqué ce produit : {{reason}}',
+    ar: 'أخفى مشرف هذا المنتج: {{reason}}',
+    en: 'A moderator hid this product: {{reason}}',
+  },
+
+  title: { fr: 'Nom du produit', ar: 'اسم المنتج', en: 'Title' },
+  category: { fr: 'Catégorie', ar: 'الصنف', en: 'Category' },
+  price: { fr: 'Prix', ar: 'الثمن', en: 'Price' },
+  priceHelp: {
+    fr: 'En dinars, par exemple 45,500.',
+    ar: 'بالدينار، مثل 45,500.',
+    en: 'In dinars, such as 45.500.',
+  },
+  stock: { fr: 'Pièces en stock', ar: 'الكمية المتوفرة', en: 'Pieces in stock' },
+  description: {
+    fr: 'Description (facultatif)',
+    ar: 'الوصف (اختياري)',
+    en: 'Description (optional)',
+  },
+  descriptionHelp: {
+    fr: 'Matière, taille et couleurs : tout le monde ne voit pas la photo.',
+    ar: 'المادة والمقاس والألوان، فليس الجميع يرى الصورة.',
+    en: 'Material, size and colours: not everyone can see the photo.',
+  },
+  publish: { fr: 'Publier', ar: 'نشر', en: 'Publish' },
+  published: {
+    fr: 'Votre produit est en vente',
+    ar: 'منتجك معروض للبيع',
+    en: 'Your product is on sale',
+  },
+  saveDraft: { fr: 'Garder en brouillon', ar: 'حفظ كمسودة', en: 'Save as a draft' },
+  saveHidden: { fr: 'Enregistrer sans publier', ar: 'حفظ دون نشر', en: 'Save without publishing' },
+  hide: { fr: 'Retirer de la vente', ar: 'سحب من البيع', en: 'Take off sale' },
+  discard: { fr: 'Supprimer ce brouillon', ar: 'حذف هذه المسودة', en: 'Delete this draft' },
+  discardChanges: {
+    fr: 'Abandonner les modifications',
+    ar: 'التخلي عن التعديلات',
+    en: 'Discard the changes',
+  },
+
+  untitled: { fr: 'Sans nom', ar: 'بلا اسم', en: 'Untitled' },
+  onThisPhone: { fr: 'À terminer', ar: 'غير مكتمل', en: 'Unfinished' },
+  changesUnsent: {
+    fr: 'Modifications non envoyées',
+    ar: 'تعديلات لم تُرسل',
+    en: 'Changes not sent',
+  },
+  waitingForNetwork: { fr: 'Attend le réseau', ar: 'ينتظر الشبكة', en: 'Waiting to upload' },
+  uploading: { fr: 'Envoi en cours', ar: 'جارٍ الإرسال', en: 'Uploading' },
+  uploadingMessage: {
+    fr: 'Si le réseau coupe, rien n’est perdu.',
+    ar: 'إن انقطعت الشبكة فلن يضيع شيء.',
+    en: 'If the network drops, nothing is lost.',
+  },
+} as const satisfies Texts;

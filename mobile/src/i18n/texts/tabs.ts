@@ -1,0 +1,10 @@
+import type { Texts } from '@yedina/contract/texts';
+
+export const tabs = {
+  Home: { fr: 'Accueil', ar: 'الرئيسية', en: 'Home' },
+  Orders: { fr: 'Commandes', ar: 'الطلبات', en: 'Orders' },
+  Settings: { fr: 'Réglages', ar: 'الإعدادات', en: 'Settings' },
+  Dashboard: { fr: 'Atelier', ar: 'ورشتي', en: 'Dashboard' },
+  Products: { fr: 'Produits', ar: 'المنتجات', en: 'Products' },
+  Desk: { fr: 'Modération', ar: 'الإشراف', en: 'Queues' },
+} as const satisfies Texts;

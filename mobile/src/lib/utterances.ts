@@ -1,0 +1,38 @@
+import { hasArabicLetters, hasLatinLetters } from '@yedina/contract/direction';
+import type { Locale } from '@yedina/contract/locale';
+
+interface Utterance {
+  text: string;
+  locale: Locale;
+}
+
+/** Cuts a text where its script changes. Figures and signs go with the word that follows them. */
+export function splitByScript(text: string, interfaceLocale: Locale): Utterance[] {
+  // In Tunisia, Latin letters beside Arabic are French.
+  const latinLocale = interfaceLocale === 'ar' ? 'fr' : interfaceLocale;
+  const utterances: Utterance[] = [];
+
+  function add(words: string[], locale: Locale): void {
+    const last = utterances.at(-1);
+    if (last?.locale === locale) last.text += ` ${words.join(' ')}`;
+    else utterances.push({ text: words.join(' '), locale });
+  }
+
+  for (const line of text.split('\n')) {
+    const waiting: string[] = [];
+    for (const word of line.split(/\s+/).filter(Boolean)) {
+      waiting.push(word);
+      if (hasArabicLetters(word)) add(waiting.splice(0), 'ar');
+      else if (hasLatinLetters(word)) add(waiting.splice(0), latinLocale);
+    }
+    if (waiting.length > 0) add(waiting, utterances.at(-1)?.locale ?? interfaceLocale);
+  }
+  return utterances;
+}
+
+const favouriteVoices: Record<Locale, string> = { fr: 'fr-FR', ar: 'ar-TN', en: 'en-GB' };
+
+export function pickVoice(installedLanguages: string[], locale: Locale): string | undefined {
+  const candidates = installedLanguages.filter((tag) => tag.split(/[-_]/)[0] === locale);
+  return candidates.find((tag) => tag === favouriteVoices[locale]) ?? candidates[0];
+}

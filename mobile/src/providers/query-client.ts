@@ -1,0 +1,35 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { failureKindOf } from '../services/call-failure';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: {
+      /** The only queries that a mutation outdates, by the first part of their keys. */
+      outdates?: string[];
+    };
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 5000,
+        gcTime: 24 * 60 * 60_000,
+        // Such a retry waits for the network to come back. Any other failure is shown at once.
+        retry: (failures, error) => failureKindOf(error) === 'offline' && failures < 3,
+      },
+      // A change that cannot be sent fails in front of the user; it never waits unseen.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+    // By default any change outdates everything. Only the screen in view fetches again.
+    mutationCache: new MutationCache({
+      onSettled: (_answer, _error, _variables, _result, { meta }) => {
+        void queryClient.invalidateQueries({
+          predicate: ({ queryKey: [subject] }) => meta?.outdates?.includes(String(subject)) ?? true,
+        });
+      },
+    }),
+  });
+  return queryClient;
+}

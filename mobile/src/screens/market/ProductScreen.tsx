@@ -1,0 +1,94 @@
+import { limits } from '@yedina/contract/limits';
+import { isListed, type Product } from '@yedina/contract/product';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { Loaded } from '../../components/states/Loaded';
+import { CartButton } from '../../components/subjects/header-buttons';
+import { ShopCard } from '../../components/subjects/ShopCard';
+import { SectionHeading } from '../../components/text/SectionHeading';
+import { Text } from '../../components/text/Text';
+import { useProduct } from '../../hooks/products';
+import { useStack } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { useCart, useRuntime, useUser } from '../../providers/runtime-context';
+import { addToCart } from '../../stores/cart.store';
+import { ProductModeration } from '../moderator/ProductModeration';
+import { PhotoPager } from './PhotoPager';
+import { LatestReviews, MoreFromShop, Summary } from './product-sections';
+
+export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useProduct(route.params.productId);
+  const isModerator = useUser()?.role === 'moderator';
+
+  return (
+    <Screen title={query.data?.shop.name ?? t('market.product')} actions={<CartButton />}>
+      <Loaded query={query} skeleton="photo">
+        {(product) => (
+          <>
+            <Body cover={<PhotoPager product={product} />} onRefresh={query.refetch}>
+              <Summary product={product} />
+              {product.description !== '' && <Text align="script">{product.description}</Text>}
+              {isModerator && <ProductModeration product={product} />}
+              <SectionHeading>{t('market.maker')}</SectionHeading>
+              <ShopCard
+                shop={product.shop}
+                onPress={() => navigation.push('Shop', { shopId: product.shopId })}
+              />
+              {product.ratingCount > 0 && <LatestReviews product={product} />}
+              <MoreFromShop product={product} />
+            </Body>
+            <Footer>
+              <MainAction product={product} />
+            </Footer>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function MainAction({ product }: { product: Product }): ReactNode {
+  const { t } = useTranslation();
+  const { cart } = useRuntime();
+  const stack = useStack();
+  const lines = useCart((state) => state.lines);
+  const isOwn = useUser()?.id === product.shop.ownerId;
+
+  function add(): void {
+    addToCart(cart, product);
+    stack.navigate('Cart');
+  }
+
+  function obstacle(): string | null {
+    if (!isListed(product)) return t('market.notOnSale');
+    if (product.stock === 0) return t('market.soldOutWhy');
+    return lines.length >= limits.checkoutLines
+      ? t('cart.full', { most: limits.checkoutLines })
+      : null;
+  }
+
+  if (isOwn)
+    return (
+      <Button
+        icon="edit-2"
+        label={t('products.edit')}
+        onPress={() => stack.navigate('ProductForm', { productId: product.id })}
+      />
+    );
+  if (lines.some((line) => line.productId === product.id)) {
+    return (
+      <Button
+        kind="plain"
+        icon="check"
+        label={t('cart.alreadyIn')}
+        onPress={() => stack.navigate('Cart')}
+      />
+    );
+  }
+  return (
+    <Button icon="shopping-bag" label={t('cart.add')} onPress={add} disabledBecause={obstacle()} />
+  );
+}

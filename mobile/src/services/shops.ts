@@ -1,0 +1,47 @@
+import { dashboardSchema, type Dashboard } from '@yedina/contract/dashboard';
+import {
+  privateShopSchema,
+  shopSchema,
+  type PrivateShop,
+  type Shop,
+  type ShopChanges,
+  type ShopDetails,
+} from '@yedina/contract/shop';
+import type { Api } from './api';
+
+export function fetchShop(api: Api, shopId: string): Promise<Shop> {
+  return api.get(shopSchema, `/shops/${shopId}`);
+}
+
+export function fetchDashboard(api: Api): Promise<Dashboard> {
+  return api.get(dashboardSchema, '/me/dashboard');
+}
+
+export function createShop(
+  api: Api,
+  details: ShopDetails,
+  idempotencyKey: string,
+): Promise<PrivateShop> {
+  return api.post(privateShopSchema, '/shops', details, idempotencyKey);
+}
+
+export function changeShop(api: Api, shopId: string, changes: ShopChanges): Promise<PrivateShop> {
+  return api.send(privateShopSchema, { method: 'patch', url: `/shops/${shopId}`, data: changes });
+}
+
+export function submitShop(api: Api, shopId: string): Promise<PrivateShop> {
+  return api.post(privateShopSchema, `/shops/${shopId}/submit`);
+}
+
+export type ShopRuling =
+  | { ruling: 'verify'; submittedAt: string | null }
+  | { ruling: 'refuse' | 'suspend'; reason: string }
+  | { ruling: 'reinstate' };
+
+export function ruleOnShop(
+  api: Api,
+  shopId: string,
+  { ruling, ...body }: ShopRuling,
+): Promise<PrivateShop> {
+  return api.post(privateShopSchema, `/shops/${shopId}/${ruling}`, body);
+}

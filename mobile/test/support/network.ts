@@ -1,0 +1,63 @@
+import { request } from 'node:http';
+
+/** The line between the phone and the server, which a test can cut. */
+export const line = {
+  /** "POST /orders" for each request that the app has made. */
+  requests: [],
+  /** Gives `before`, `after` or `timeout` for a request that is to fail in that way. */
+  fault: (_request) => null,
+  reset() {
+    this.requests = [];
+    this.fault = () => null;
+  },
+};
+
+const boundary = 'test-boundary';
+
+/** Takes what React Native's does: a file named by its address. */
+export class FormDataOnNode {
+  append(field, { uri, name, type }) {
+    const head = `--${boundary}\r\nContent-Disposition: form-data; name="${field}"; filename="${name}"\r\nContent-Type: ${type}\r\n\r\n`;
+    const file = Buffer.from(uri.split(',')[1], 'base64');
+    this.bytes = Buffer.concat([Buffer.from(head), file, Buffer.from(`\r\n--${boundary}--\r\n`)]);
+  }
+}
+
+/** As much of XMLHttpRequest as axios uses, making real requests. */
+export class XMLHttpRequestOnNode {
+  headers = {};
+  onloadend = null;
+  upload = { addEventListener() {} };
+
+  open(method, url) {
+    Object.assign(this, { method, url });
+  }
+
+  setRequestHeader(name, value) {
+    this.headers[name] = value === 'multipart/form-data' ? `${value}; boundary=${boundary}` : value;
+  }
+
+  getAllResponseHeaders() {
+    return '';
+  }
+
+  send(body) {
+    const name = `${this.method} ${new URL(this.url).pathname}`;
+    line.requests.push(name);
+    const fault = line.fault(name);
+    if (fault === 'before') return setImmediate(() => this.onerror());
+    if (fault === 'timeout') return setImmediate(() => this.ontimeout());
+
+    request(
+      this.url,
+      { method: this.method, headers: this.headers, agent: false },
+      async (response) => {
+        this.responseText = Buffer.concat(await response.toArray()).toString();
+        this.status = response.statusCode;
+        return fault === 'after' ? this.onerror() : this.onloadend();
+      },
+    )
+      .on('error', () => this.onerror())
+      .end(body?.bytes ?? body ?? undefined);
+  }
+}
