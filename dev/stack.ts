@@ -8,6 +8,7 @@ import cors from 'cors';
 import express from 'express';
 import { createDatabaseIfMissing } from './databases';
 import type { DevEnvironment } from './environment';
+import { cameraRoutes } from './fakes/camera';
 import { createFakes, type Fakes } from './fakes/fakes';
 import { scriptRoutes } from './script-routes';
 
@@ -42,7 +43,7 @@ export async function startStack(
     fakes.identity.routes,
     fakes.gateway.routes,
     fakes.push.routes,
-    scriptRoutes(dependencies, fakes.clock),
+    scriptRoutes(dependencies, fakes.clock), cameraRoutes(dependencies),
   );
   app.use(createApp(dependencies));
 

@@ -1,11 +1,9 @@
-import { fileURLToPath } from 'node:url';
 import { users } from '@yedina/backend/db/user.schema';
 import { upsertUser } from '@yedina/backend/repositories/user.repository';
 import { openSession } from '@yedina/backend/services/session.service';
 import { providers, type Provider } from '@yedina/contract/auth';
 import type { Product } from '@yedina/contract/product';
 import type { Role } from '@yedina/contract/user';
-import sharp from 'sharp';
 import { testLogins, testSubject } from '../fakes/test-logins';
 import { personWith, signUp, type Person } from '../scenarios/people';
 import {
@@ -18,6 +16,7 @@ import {
 } from '../scenarios/shops';
 import type { Stack } from '../stack';
 import type { DemoProduct } from './demo-shop';
+import { drawPicture } from './draw-picture';
 import { demoDays, playHistory, type Stall } from './history';
 import { demoShops } from './shops/all';
 
@@ -88,8 +87,4 @@ async function withPhotos(
   return { ...details, photoKeys: await Promise.all(uploads) };
 }
 
-function drawPicture(name: string): Promise<Buffer> {
-  return sharp(fileURLToPath(new URL(`pictures/${name}.svg`, import.meta.url)))
-    .jpeg({ quality: 92 })
-    .toBuffer();
-}
+

@@ -27,7 +27,7 @@ export class FormDataOnNode {
 export class XMLHttpRequestOnNode {
   headers = {};
   onloadend = null;
-  upload = { addEventListener() {} };
+  upload = new EventTarget();
 
   open(method, url) {
     Object.assign(this, { method, url });
