@@ -17,6 +17,13 @@ CREATE TYPE "public"."shop_status" AS ENUM('draft', 'pending', 'verified', 'susp
 CREATE TYPE "public"."locale" AS ENUM('fr', 'ar', 'en');--> statement-breakpoint
 CREATE TYPE "public"."provider" AS ENUM('google', 'facebook');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('shopper', 'business', 'artisan', 'moderator');--> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favourites_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"operation" text NOT NULL,
@@ -150,6 +157,9 @@ CREATE TABLE "products" (
 	"hidden_reason" text,
 	"stars_total" integer DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rating_rank" integer GENERATED ALWAYS AS (100 * stars_total / greatest(rating_count, 1) * 100000 + least(rating_count, 99999)) STORED NOT NULL,
+	"title_words" "tsvector" DEFAULT '' NOT NULL,
+	"all_words" "tsvector" DEFAULT '' NOT NULL,
 	"published_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "products_stock_not_negative" CHECK ("products"."stock" >= 0),
@@ -195,6 +205,11 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_stars_in_range" CHECK ("reviews"."stars" between 1 and 5)
 );
 --> statement-breakpoint
+CREATE TABLE "vocabulary" (
+	"word" text PRIMARY KEY NOT NULL,
+	"typo_keys" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -219,6 +234,7 @@ CREATE TABLE "shops" (
 	"owner_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"association_name" text NOT NULL,
+	"name_words" "tsvector" DEFAULT '' NOT NULL,
 	"description" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
@@ -261,6 +277,8 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_provider_subject_unique" UNIQUE("provider","subject")
 );
 --> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -305,10 +323,20 @@ CREATE INDEX "payouts_pending" ON "payouts" USING btree ("created_at","id") WHER
 CREATE INDEX "products_by_shop" ON "products" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "products_newest" ON "products" USING btree ("published_at","id") WHERE "products"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "products_newest_by_category" ON "products" USING btree ("category","published_at","id") WHERE "products"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "products_by_price" ON "products" USING btree ("price_millimes","id") WHERE "products"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "products_by_rating" ON "products" USING btree ("rating_rank","id") WHERE "products"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "products_by_title_word" ON "products" USING gin ("title_words") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "products_by_any_word" ON "products" USING gin ("all_words") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "products_hidden_by_moderator" ON "products" USING btree ("created_at","id") WHERE "products"."hidden_reason" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_one_per_transfer" ON "refunds" USING btree ("order_id") WHERE "refunds"."owed_by" = 'shop';--> statement-breakpoint
 CREATE INDEX "refunds_by_order" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "refunds_due" ON "refunds" USING btree ("created_at","id") WHERE "refunds"."status" = 'due';--> statement-breakpoint
 CREATE INDEX "reviews_by_product" ON "reviews" USING btree ("product_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_reported" ON "reviews" USING btree ("created_at","id") WHERE "reviews"."reported";--> statement-breakpoint
+CREATE INDEX "vocabulary_by_typo" ON "vocabulary" USING gin ("typo_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "shops_by_status" ON "shops" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "shops_by_place" ON "shops" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "shops_by_governorate" ON "shops" USING btree ("governorate","created_at","id");--> statement-breakpoint
+CREATE INDEX "shops_by_name_word" ON "shops" USING gin ("name_words") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "shops_awaiting_moderator" ON "shops" USING btree ("submitted_at","id") WHERE "shops"."submitted_at" is not null;

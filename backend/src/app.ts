@@ -9,6 +9,7 @@ import { limitRate } from './middlewares/rate-limit.middleware';
 import { logRequests } from './middlewares/request-log.middleware';
 import { identifyUser } from './middlewares/session.middleware';
 import { addAuthRoutes } from './routes/auth.routes';
+import { addFavouriteRoutes } from './routes/favourite.routes';
 import { addHealthRoutes } from './routes/health.routes';
 import { addInboxRoutes } from './routes/inbox.routes';
 import { addMediaRoutes } from './routes/media.routes';
@@ -31,6 +32,7 @@ const routeGroups = [
   addRefundRoutes,
   addPayoutRoutes,
   addReviewRoutes,
+  addFavouriteRoutes,
   addInboxRoutes,
   addModerationRoutes,
   addAuthRoutes,

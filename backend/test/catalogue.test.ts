@@ -1,15 +1,17 @@
 import { guest } from '@yedina/dev/scenarios/people';
 import { addProduct, verifiedSeller } from '@yedina/dev/scenarios/shops';
 import { expect, test } from 'vitest';
-import { idsOf, outcomeOf, queryRows, startTestServer, times } from './support/server';
+import {
+  idsOf,
+  outcomeOf,
+  queryRows,
+  readToTheEnd,
+  startTestServer,
+  times,
+} from './support/server';
 
 const server = await startTestServer();
 const browse = (query) => guest(server).get('/products').query(query);
-
-async function readToTheEnd(query, cursor) {
-  const { body } = await browse({ ...query, cursor }).expect(200);
-  return [...body.items, ...(body.nextCursor ? await readToTheEnd(query, body.nextCursor) : [])];
-}
 
 test('a category lists its own published products, newest first', async () => {
   const seller = await verifiedSeller(server);
@@ -26,7 +28,9 @@ test('paging gives each product once, even those published in the same milliseco
   await queryRows(server, 'update products set published_at = now() where shop_id = $1', [
     seller.shop.id,
   ]);
-  const listed = await readToTheEnd({ shopId: seller.shop.id, limit: 3 });
+  const listed = await readToTheEnd((cursor) =>
+    browse({ shopId: seller.shop.id, limit: 3, cursor }),
+  );
   expect(listed.map(({ id }) => id).toSorted()).toEqual(products.map(({ id }) => id).toSorted());
 });
 

@@ -40,6 +40,9 @@ export function millimesSchema(minimum = 0, maximum: number = limits.amountMilli
     .refine((amount) => amount <= maximum, problem('tooLarge', maximum));
 }
 
+/** Any characters will do, since only its letters and digits are used. */
+export const searchTextSchema = z.string().trim().max(limits.searchLength);
+
 export const reasonRequestSchema = z.object({ reason: textSchema(3, limits.reasonLength) });
 
 /** Dinars typed into a form, as millimes. */

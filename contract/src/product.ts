@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, millimesSchema, textSchema, timestampSchema } from './fields';
+import { idSchema, millimesSchema, searchTextSchema, textSchema, timestampSchema } from './fields';
 import { limits } from './limits';
 import { photoKeysSchema } from './media';
 import { pageQuerySchema } from './page';
@@ -76,11 +76,20 @@ export const publishableSchema = z.object({
   photoKeys: z.array(z.string()).refine((keys) => keys.length > 0, problem('photoNeeded')),
 });
 
+export const sorts = ['newest', 'price', 'price_desc', 'rating'] as const;
+export type Sort = (typeof sorts)[number];
+
 export const catalogueQuerySchema = pageQuerySchema.extend({
+  q: searchTextSchema.optional(),
+  /** Without it the newest come first, and in a search the title matches before those. */
+  sort: z.enum(sorts).optional(),
   category: z.enum(categories).optional(),
   shopId: idSchema.optional(),
 });
 export type CatalogueQuery = z.infer<typeof catalogueQuerySchema>;
+
+export const favouriteSchema = z.object({ isFavourite: z.boolean() });
+export type Favourite = z.infer<typeof favouriteSchema>;
 
 export function isListed(product: { status: ProductStatus; shop: { status: string } }): boolean {
   return product.status === 'published' && product.shop.status === 'verified';

@@ -4,6 +4,7 @@ import which from 'which';
 
 export async function launchChromium(): Promise<Browser> {
   const executablePath = await which(process.env.CHROMIUM_PATH ?? 'chromium', { nothrow: true });
-  if (!executablePath) throw new StartupFailure('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  if (!executablePath)
+    throw new StartupFailure('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
 }

@@ -15,20 +15,27 @@ import { walks } from './walks';
 
 const previewFolder = fileURLToPath(new URL('../preview', import.meta.url));
 
+// `npm run tour -- guest shopper` takes those walks alone.
+const namesAskedFor = process.argv.slice(2);
+const chosenWalks = Object.entries(walks).filter(
+  ([name]) => namesAskedFor.length === 0 || namesAskedFor.includes(name),
+);
+
 /** Gives one line for each walk that failed. */
 async function tourIn(look: Look, browser: Browser, previewUrl: string): Promise<string[]> {
   const stack = await startTemporaryStack({ LOG_LEVEL: 'error' });
   const failures: string[] = [];
   try {
     await seedDemoOnce(stack);
-    for (const [name, walk] of Object.entries(walks)) {
+    for (const [name, walk] of chosenWalks) {
       const visit = await startVisit({ browser, previewUrl, stack, look, name });
       await walk(visit).catch(async (error: unknown) => {
-        visit.faults.push(String(error));
+        visit.faults.push(String(error).split('\n').slice(0, 3).join(' '));
         await visit.shoot('failed');
       });
       await visit.page.context().close();
-      if (visit.faults.length > 0) failures.push(`${look.name}, ${name}: ${visit.faults.join('\n  ')}`);
+      if (visit.faults.length > 0)
+        failures.push(`${look.name}, ${name}: ${visit.faults.join('\n  ')}`);
     }
   } finally {
     await stack.stop();
@@ -46,12 +53,16 @@ await runEntry(async () => {
   const preview = await listen(0, express().use(express.static(`${previewFolder}/dist`)));
   const previewUrl = `http://localhost:${(preview.address() as AddressInfo).port}`;
 
-  const failures = (await Promise.all(looks.map((look) => tourIn(look, browser, previewUrl)))).flat();
+  const failures = (
+    await Promise.all(looks.map((look) => tourIn(look, browser, previewUrl)))
+  ).flat();
   await browser.close();
   preview.close();
 
   for (const failure of failures) console.error(failure);
   console.log(`Screenshots are in ${screenshotFolder}`);
-  console.log(`${looks.length * Object.keys(walks).length - failures.length} passed, ${failures.length} failed`);
+  console.log(
+    `${looks.length * chosenWalks.length - failures.length} passed, ${failures.length} failed`,
+  );
   process.exitCode = failures.length > 0 ? 1 : 0;
 });

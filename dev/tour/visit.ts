@@ -11,7 +11,8 @@ export const screenshotFolder = fileURLToPath(new URL('screenshots', import.meta
 
 type Areas = typeof areas;
 /** A key of the app's texts, or a pattern for words that come from the demo. */
-type Words = { [Area in keyof Areas]: `${Area}.${keyof Areas[Area] & string}` }[keyof Areas] | RegExp;
+type Words =
+  { [Area in keyof Areas]: `${Area}.${keyof Areas[Area] & string}` }[keyof Areas] | RegExp;
 
 /** One person using the preview, in one look. */
 export interface Visit {
@@ -35,10 +36,19 @@ interface VisitPlan {
   name: string;
 }
 
-export async function startVisit({ browser, previewUrl, stack, look, name }: VisitPlan): Promise<Visit> {
+export async function startVisit({
+  browser,
+  previewUrl,
+  stack,
+  look,
+  name,
+}: VisitPlan): Promise<Visit> {
   const page = await openPage(browser, previewUrl, look);
   const labelled = (words: Words, selector: string): Locator =>
-    page.getByLabel(patternOf(words, look)).and(page.locator(selector)).filter({ visible: true });
+    page
+      .getByLabel(patternOf(words, look))
+      .and(page.locator(`:is(${selector}):not([aria-hidden=true] *)`))
+      .filter({ visible: true });
   let shots = 0;
 
   const visit: Visit = {
@@ -55,19 +65,32 @@ export async function startVisit({ browser, previewUrl, stack, look, name }: Vis
       for (const words of controls) await labelled(words, 'button, [tabindex]').first().click();
     },
     field: (label) => labelled(label, 'input, textarea, select').last(),
-    see: (text) => page.getByText(patternOf(text, look)).filter({ visible: true }).first().waitFor(),
+    see: (text) =>
+      page.getByText(patternOf(text, look)).filter({ visible: true }).first().waitFor(),
     async shoot(screen) {
       shots += 1;
-      await photographWhole(page, `${screenshotFolder}/${look.name}/${name}-${String(shots).padStart(2, '0')}-${screen}.png`);
+      await photographWhole(
+        page,
+        `${screenshotFolder}/${look.name}/${name}-${String(shots).padStart(2, '0')}-${screen}.png`,
+      );
       visit.faults.push(...(await findFlaws(page)).map((flaw) => `${screen}: ${flaw}`));
     },
   };
   page.on('pageerror', (error) => visit.faults.push(error.message));
+  // What React catches, it only logs.
+  page.on(
+    'console',
+    (message) => /^\w*(Error|Invariant)/.test(message.text()) && visit.faults.push(message.text()),
+  );
   await visit.open();
   return visit;
 }
 
-async function openPage(browser: Browser, origin: string, { viewport, preferences }: Look): Promise<Page> {
+async function openPage(
+  browser: Browser,
+  origin: string,
+  { viewport, preferences }: Look,
+): Promise<Page> {
   const settings = { version: 1, state: { ...preferences, unsavedPreferences: preferences } };
   const localStorage = [
     { name: 'settings', value: JSON.stringify(settings) },
@@ -90,6 +113,8 @@ function patternOf(words: Words, { preferences: { locale } }: Look): RegExp {
   const [area = '', key = ''] = words.split('.');
   const text = (areas as Record<string, Texts>)[area]?.[key]?.[locale];
   if (typeof text !== 'string') throw new Error(`The tour cannot look for ${words}`);
-  const literals = text.split(/\{\{.*?\}\}/).map((literal) => literal.replace(/[.*+?()]/g, '\\$&').replace(/\s/g, '\\s'));
+  const literals = text
+    .split(/\{\{.*?\}\}/)
+    .map((literal) => literal.replace(/[.*+?()]/g, '\\$&').replace(/\s/g, '\\s'));
   return new RegExp(`^${literals.join('.*')}(,|$)`);
 }

@@ -2,6 +2,7 @@ import { categories, productStatuses } from '@yedina/contract/product';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { tsvector } from './search.schema';
 import { shops } from './shop.schema';
 
 export const categoryEnum = pgEnum('category', categories);
@@ -25,6 +26,14 @@ export const products = pgTable(
     hiddenReason: text(),
     starsTotal: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
+    /** Orders by average, then by number of reviews. */
+    ratingRank: integer()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`100 * stars_total / greatest(rating_count, 1) * 100000 + least(rating_count, 99999)`,
+      ),
+    titleWords: tsvector().notNull().default(''),
+    allWords: tsvector().notNull().default(''),
     /** The first time only, so that hiding and showing a product does not make it new. */
     publishedAt: timestamp(instant),
     createdAt: timestamp(instant).notNull(),
@@ -47,6 +56,13 @@ export const products = pgTable(
       index('products_newest_by_category')
         .on(table.category, table.publishedAt, table.id)
         .where(isPublished),
+      index('products_by_price').on(table.priceMillimes, table.id).where(isPublished),
+      index('products_by_rating').on(table.ratingRank, table.id).where(isPublished),
+      index('products_by_title_word').using('gin', table.titleWords).with({ fastupdate: false }),
+      index('products_by_any_word').using('gin', table.allWords).with({ fastupdate: false }),
+      index('products_hidden_by_moderator')
+        .on(table.createdAt, table.id)
+        .where(sql`${table.hiddenReason} is not null`),
     ];
   },
 );

@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { tsvector } from './search.schema';
 import { users } from './user.schema';
 
 export const shopStatusEnum = pgEnum('shop_status', shopStatuses);
@@ -28,6 +29,7 @@ export const shops = pgTable(
       .references(() => users.id),
     name: text().notNull(),
     associationName: text().notNull(),
+    nameWords: tsvector().notNull().default(''),
     description: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
@@ -54,6 +56,10 @@ export const shops = pgTable(
       'shops_rating_in_range',
       sql`${table.starsTotal} between ${table.ratingCount} and 5 * ${table.ratingCount}`,
     ),
+    index('shops_by_status').on(table.status, table.createdAt, table.id),
+    index('shops_by_place').on(table.lat, table.lng),
+    index('shops_by_governorate').on(table.governorate, table.createdAt, table.id),
+    index('shops_by_name_word').using('gin', table.nameWords).with({ fastupdate: false }),
     index('shops_awaiting_moderator')
       .on(table.submittedAt, table.id)
       .where(sql`${table.submittedAt} is not null`),

@@ -7,7 +7,8 @@ import { parseInput } from '../errors/parse-input';
 
 /** A list's order. The id breaks ties, so that paging never repeats or skips a row. */
 export interface Ordering {
-  column: PgColumn;
+  /** A time or a whole number. */
+  column: PgColumn | SQL<number>;
   id: PgColumn;
   direction: 'asc' | 'desc';
 }
@@ -47,7 +48,9 @@ export function afterCursor(
   if (!query.cursor) return undefined;
   const [place, lastId] = parseInput(cursorSchema, query).cursor;
   const value =
-    column.dataType === 'date' ? sql`${new Date(place)}::timestamptz` : sql`${place}::bigint`;
+    'dataType' in column && column.dataType === 'date'
+      ? sql`${new Date(place)}::timestamptz`
+      : sql`${place}::bigint`;
   return sql`(${column}, ${id}) ${direction === 'asc' ? sql`>` : sql`<`} (${value}, ${lastId}::uuid)`;
 }
 

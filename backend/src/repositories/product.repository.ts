@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@yedina/contract/page';
-import type { CatalogueQuery, Product } from '@yedina/contract/product';
+import type { Product } from '@yedina/contract/product';
 import { and, eq, getTableColumns, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
 import { products, type ProductRow } from '../db/product.schema';
@@ -7,10 +7,11 @@ import { shops } from '../db/shop.schema';
 import { afterCursor, inOrder, newestFirst, toPage, type Ordering } from './paging';
 import { onlyRow } from './rows';
 
-export type ProductWithShop = ProductRow & Pick<Product, 'shop'>;
+export type ProductWithShop = Omit<ProductRow, 'titleWords' | 'allWords'> & Pick<Product, 'shop'>;
 
-const productWithShopColumns = {
-  ...getTableColumns(products),
+const { titleWords, allWords, ...shownColumns } = getTableColumns(products);
+export const productWithShopColumns = {
+  ...shownColumns,
   shop: {
     ownerId: shops.ownerId,
     name: shops.name,
@@ -21,6 +22,7 @@ const productWithShopColumns = {
   },
 };
 
+export const isOnSale = and(eq(products.status, 'published'), eq(shops.status, 'verified'));
 export const isHiddenByModerator = isNotNull(products.hiddenReason);
 
 export async function insertProduct(
@@ -66,19 +68,16 @@ export function findProducts(database: Queryable, productIds: string[]): Promise
   return database.select().from(products).where(inArray(products.id, productIds));
 }
 
-export async function listCatalogue(
-  database: Queryable,
-  query: CatalogueQuery,
-): Promise<Page<ProductWithShop>> {
-  const filter = and(
-    eq(products.status, 'published'),
-    eq(shops.status, 'verified'),
-    query.category ? eq(products.category, query.category) : undefined,
-    query.shopId ? eq(products.shopId, query.shopId) : undefined,
-  );
-  const ordering: Ordering = { column: products.publishedAt, id: products.id, direction: 'desc' };
-  const rows = await selectProducts(database, filter, ordering, query);
-  return toPage(rows, query, (product) => product.publishedAt);
+export function lockProductsOfShop(
+  transaction: Transaction,
+  shopId: string,
+): Promise<ProductRow[]> {
+  return transaction
+    .select()
+    .from(products)
+    .where(eq(products.shopId, shopId))
+    .orderBy(products.id)
+    .for('no key update');
 }
 
 export async function listOwnProducts(
@@ -103,7 +102,7 @@ export async function listHiddenProducts(
   return toPage(rows, query, (product) => product.createdAt);
 }
 
-function selectProducts(
+export function selectProducts(
   database: Queryable,
   filter: SQL | undefined,
   ordering: Ordering,

@@ -8,13 +8,14 @@ import type { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { parseInput } from '../errors/parse-input';
 import { userWithRole } from '../middlewares/session.middleware';
-import { listCatalogue, listOwnProducts } from '../repositories/product.repository';
+import { listOwnProducts } from '../repositories/product.repository';
 import {
   addProduct,
   changeProduct,
   moderateProduct,
   readProduct,
 } from '../services/product.service';
+import { searchCatalogue } from '../services/search.service';
 import { mapPage } from '../views/page.view';
 import { toProduct } from '../views/product.view';
 import { asCreator, idOf, pageQueryOf } from './request';
@@ -22,7 +23,7 @@ import { asCreator, idOf, pageQueryOf } from './request';
 export function addProductRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/products', async (request, response) => {
     const query = parseInput(catalogueQuerySchema, request.query);
-    response.json(mapPage(await listCatalogue(dependencies.database, query), toProduct));
+    response.json(mapPage(await searchCatalogue(dependencies.database, query), toProduct));
   });
 
   router.get('/products/:id', async (request, response) => {

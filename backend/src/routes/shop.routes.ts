@@ -1,9 +1,11 @@
 import { reasonRequestSchema } from '@yedina/contract/fields';
 import { shopApprovalSchema, shopChangesSchema, shopDetailsSchema } from '@yedina/contract/shop';
+import { shopQuerySchema } from '@yedina/contract/shop-query';
 import type { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { parseInput } from '../errors/parse-input';
 import { userWithRole } from '../middlewares/session.middleware';
+import { findShops } from '../repositories/shop-finder.repository';
 import {
   refusing,
   reinstating,
@@ -18,9 +20,16 @@ import {
   readShop,
   submitShop,
 } from '../services/shop.service';
+import { mapPage } from '../views/page.view';
+import { toListedShop } from '../views/shop.view';
 import { asCreator, idOf } from './request';
 
 export function addShopRoutes(router: Router, dependencies: Dependencies): void {
+  router.get('/shops', async (request, response) => {
+    const page = await findShops(dependencies.database, parseInput(shopQuerySchema, request.query));
+    response.json(mapPage(page, toListedShop));
+  });
+
   router.get('/shops/:id', async (request, response) => {
     response.json(await readShop(dependencies, request.user, idOf(request)));
   });

@@ -22,6 +22,7 @@ import { isInsider } from '../rules/roles';
 import { requireSellingShop } from '../rules/shops';
 import { toProduct } from '../views/product.view';
 import { createOnce, type Creator } from './idempotency.service';
+import { indexProduct } from './indexing.service';
 import { attachPhotos } from './media.service';
 import { requireOwnShop } from './shop.service';
 
@@ -56,6 +57,7 @@ export async function addProduct(
       publishedAt: isPublished ? now : null,
       createdAt: now,
     });
+    await indexProduct(transaction, product, shop);
     return product.id;
   });
   return readProduct(dependencies, creator.user, productId);
@@ -78,6 +80,7 @@ export function changeProduct(
     await attachPhotos(transaction, owner, changes.photoKeys ?? [], 'product');
     const publishedAt = product.publishedAt ?? (isPublished ? clock.now() : null);
     await updateProduct(transaction, productId, { ...changes, publishedAt });
+    await indexProduct(transaction, changed, product.shop);
     return toProduct(changed);
   });
 }

@@ -12,6 +12,7 @@ import { lockShop, updateShop } from '../repositories/shop.repository';
 import type { Account } from '../repositories/user.repository';
 import { toPrivateShop } from '../views/shop.view';
 import { cancelOrder } from './fulfilment.service';
+import { indexShop } from './indexing.service';
 import { systemStep } from './order-event.service';
 
 interface Ruling {
@@ -84,8 +85,10 @@ export function ruleOnShop(
 ): Promise<PrivateShop> {
   return database.transaction(async (transaction) => {
     const createdAt = clock.now();
-    const { kind, changes, reason } = judge(found(await lockShop(transaction, shopId)), createdAt);
+    const before = found(await lockShop(transaction, shopId));
+    const { kind, changes, reason } = judge(before, createdAt);
     const shop = await updateShop(transaction, shopId, changes);
+    await indexShop(transaction, shop, before);
     if (kind === 'shop_suspended') await cancelUnpaidOrders(transaction, shopId, createdAt);
 
     await insertDecision(transaction, {

@@ -10,6 +10,7 @@ import { lockAccount, type Account } from '../repositories/user.repository';
 import { isInsider } from '../rules/roles';
 import { toPrivateShop, toShop } from '../views/shop.view';
 import { createOnce, type Creator } from './idempotency.service';
+import { indexShop } from './indexing.service';
 
 export async function openShop(
   dependencies: Dependencies,
@@ -25,6 +26,7 @@ export async function openShop(
       ownerId: owner.id,
       createdAt: dependencies.clock.now(),
     });
+    await indexShop(transaction, shop);
     return shop.id;
   });
   return toPrivateShop(found(await findShop(dependencies.database, shopId)));
@@ -65,7 +67,9 @@ export function changeShop(
     const update = shop.verifiedAt
       ? holdingBackSensitiveChanges(shop, changes, clock.now())
       : { ...changes, submittedAt: shop.submittedAt && clock.now() };
-    return toPrivateShop(await updateShop(transaction, shopId, update));
+    const changed = await updateShop(transaction, shopId, update);
+    await indexShop(transaction, changed, shop);
+    return toPrivateShop(changed);
   });
 }
 

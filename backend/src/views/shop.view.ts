@@ -1,5 +1,7 @@
 import type { PrivateShop, Shop } from '@yedina/contract/shop';
+import type { ListedShop } from '@yedina/contract/shop-query';
 import type { ShopRow } from '../db/shop.schema';
+import type { FoundShop } from '../repositories/shop-finder.repository';
 import { averageRating } from './rating.view';
 
 export function toShop(shop: ShopRow): Shop {
@@ -17,6 +19,14 @@ export function toShop(shop: ShopRow): Shop {
     status: shop.status,
     ratingAvg: averageRating(shop),
     ratingCount: shop.ratingCount,
+  };
+}
+
+export function toListedShop(shop: FoundShop): ListedShop {
+  const { distanceMetres } = shop;
+  return {
+    ...toShop(shop),
+    distanceKm: distanceMetres === null ? null : Math.round(distanceMetres / 100) / 10,
   };
 }
 

@@ -34,3 +34,8 @@ export async function queryRows(server, statement, values = []) {
 export function times(count, run) {
   return Promise.all(Array.from({ length: count }, (_, index) => run(index)));
 }
+
+export async function readToTheEnd(callFor, cursor) {
+  const { body } = await callFor(cursor).expect(200);
+  return [...body.items, ...(body.nextCursor ? await readToTheEnd(callFor, body.nextCursor) : [])];
+}

@@ -11,7 +11,9 @@ export async function walkAsNewArtisan(visit: Visit): Promise<void> {
 
   await tap('shopForm.openTitle');
   await field('shopForm.name').fill('Atelier coopératif des tisserandes et brodeuses du Cap Bon');
-  await field('shopForm.associationName').fill('جمعية الأمل للحرف والصناعات التقليدية بالوطن القبلي');
+  await field('shopForm.associationName').fill(
+    'جمعية الأمل للحرف والصناعات التقليدية بالوطن القبلي',
+  );
   await field('money.ribOrIban').fill('08 000 0000000000001 61');
   await field('shopForm.shipping').fill('7,5');
   await tap('places.useMyLocation');
@@ -30,7 +32,9 @@ async function addFirstProduct({ tap, see, shoot, field }: Visit): Promise<void>
   await tap('photos.take', 'photos.zoomIn');
   await shoot('crop');
   await tap('photos.use', 'categories.pottery');
-  await field('products.title').fill('Grand vase en céramique émaillée, peint à la main, décor de poissons');
+  await field('products.title').fill(
+    'Grand vase en céramique émaillée, peint à la main, décor de poissons',
+  );
   await field('products.price').fill('45000');
   await tap('products.publish');
   await shoot('large-amount');
@@ -56,7 +60,14 @@ export async function walkAsArtisan({ signInAs, tap, see, shoot }: Visit): Promi
   await shoot('order-paid');
   await tap('orderMoves.accept', 'common.confirm', 'orderMoves.ship');
   await shoot('ship');
-  await tap('common.notNow', 'common.back', 'common.back', 'seller.transfersToConfirm', /Salma Test/, 'orderMoves.confirm-transfer');
+  await tap(
+    'common.notNow',
+    'common.back',
+    'common.back',
+    'seller.transfersToConfirm',
+    /Salma Test/,
+    'orderMoves.confirm-transfer',
+  );
   await shoot('confirm-transfer');
   await tap('common.notNow', 'common.back', 'common.back', 'tabs.Products');
   await shoot('products');

@@ -33,7 +33,13 @@ async function buyFromTwoShops(visit: Visit): Promise<void> {
 
 async function followOrders(visit: Visit): Promise<void> {
   const { tap, shoot } = visit;
-  await tap(/Atelier Nour/, 'cart.add', 'cart.checkOut', 'orders.method_transfer', 'checkout.submit_transfer');
+  await tap(
+    /Atelier Nour/,
+    'cart.add',
+    'cart.checkOut',
+    'orders.method_transfer',
+    'checkout.submit_transfer',
+  );
   await visit.see('orders.beneficiary');
   await shoot('transfer');
   await tap('checkout.keepBrowsing', 'tabs.Orders');

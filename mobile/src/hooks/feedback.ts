@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { spokenForm } from '../lib/spoken-form';
 import { useRuntime } from '../providers/runtime-context';
+import type { PagedQuery } from './queries';
 
 export function useSpokenForm(): (text: string) => string {
   const { t } = useTranslation();
@@ -16,6 +17,15 @@ export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
     if (text) announce(text);
   }, [text]);
+}
+
+/** Says how many a search has found. An empty list announces itself. */
+export function useResultAnnouncement<Item>(query: PagedQuery<Item> | null): void {
+  const { t } = useTranslation();
+  const number = query && !query.isPlaceholderData ? query.data?.length : 0;
+  useAnnouncement(
+    number ? t(query?.hasNextPage ? 'search.foundOver' : 'search.found', { number }) : null,
+  );
 }
 
 /** Confirms something that worked: shown, announced and felt. */

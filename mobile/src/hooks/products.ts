@@ -13,7 +13,10 @@ import { usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
 
 export function useCatalogue(filter: CatalogueFilter): PagedQuery<Product> {
   const { api } = useRuntime();
-  return usePagedQuery(['catalogue', filter], (cursor) => fetchCatalogue(api, filter, cursor));
+  // The grid stays put between keystrokes. Offline, old results would pass for the answer.
+  return usePagedQuery(['catalogue', filter], (cursor) => fetchCatalogue(api, filter, cursor), {
+    showsPreviousMeanwhile: useIsOnline(),
+  });
 }
 
 export function useOwnProducts(): PagedQuery<Product> {
@@ -21,7 +24,7 @@ export function useOwnProducts(): PagedQuery<Product> {
   return usePagedQuery(['own-products'], (cursor) => fetchOwnProducts(api, cursor));
 }
 
-const productLists = ['catalogue', 'own-products'];
+const productLists = ['catalogue', 'own-products', 'favourites'];
 
 export function useProduct(productId: string): UseQueryResult<Product> {
   const { api } = useRuntime();

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
+  keepPreviousData,
   onlineManager,
   useInfiniteQuery,
   useQuery,
@@ -21,13 +22,15 @@ export function useScreenQuery<Data>(options: UseQueryOptions<Data>): UseQueryRe
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
-  return pages.flatMap((page) => page.items);
+/** Once each: a product whose price changed between two pages can be on both. */
+function allItems<Item extends { id: string }>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return [...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()];
 }
 
-export function usePagedQuery<Item>(
+export function usePagedQuery<Item extends { id: string }>(
   queryKey: QueryKey,
   fetchPage: (cursor?: string) => Promise<Page<Item>>,
+  { showsPreviousMeanwhile = false } = {},
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
@@ -35,6 +38,7 @@ export function usePagedQuery<Item>(
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: allItems,
+    placeholderData: showsPreviousMeanwhile ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
     // A refresh fetches every page again, which a long list should not cost at each return.
     staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 1 ? 5 * 60_000 : 5000),

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { Dashboard } from '@yedina/contract/dashboard';
 import type { PrivateShop, Shop, ShopDetails } from '@yedina/contract/shop';
+import type { ListedShop } from '@yedina/contract/shop-query';
 import { useRuntime } from '../providers/runtime-context';
 import type { Api } from '../services/api';
 import { refusalCodeOf } from '../services/call-failure';
@@ -9,12 +10,19 @@ import {
   createShop,
   fetchDashboard,
   fetchShop,
+  fetchShops,
+  type ShopFilter,
   ruleOnShop,
   submitShop,
   type ShopRuling,
 } from '../services/shops';
 import { useIdempotencyKey } from './forms';
-import { useScreenQuery } from './queries';
+import { usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
+
+export function useShops(filter: ShopFilter): PagedQuery<ListedShop> {
+  const { api } = useRuntime();
+  return usePagedQuery(['shops', filter], (cursor) => fetchShops(api, filter, cursor));
+}
 
 export function useShop(shopId: string): UseQueryResult<Shop> {
   const { api } = useRuntime();

@@ -3,10 +3,12 @@ import { account } from './texts/account';
 import { cart } from './texts/cart';
 import { checkout } from './texts/checkout';
 import { common } from './texts/common';
+import { favourites } from './texts/favourites';
 import { inbox } from './texts/inbox';
 import { market } from './texts/market';
 import { moderator } from './texts/moderator';
 import { money } from './texts/money';
+import { nearby } from './texts/nearby';
 import { nextSteps } from './texts/next-steps';
 import { orderEvents } from './texts/order-events';
 import { orderMoves } from './texts/order-moves';
@@ -17,6 +19,7 @@ import { places } from './texts/places';
 import { products } from './texts/products';
 import { refunds } from './texts/refunds';
 import { reviews } from './texts/reviews';
+import { search } from './texts/search';
 import { seller } from './texts/seller';
 import { settings } from './texts/settings';
 import { shopForm } from './texts/shop-form';
@@ -31,10 +34,12 @@ export const areas = {
   cart,
   checkout,
   common,
+  favourites,
   inbox,
   market,
   moderator,
   money,
+  nearby,
   nextSteps,
   orderEvents,
   orderMoves,
@@ -45,6 +50,7 @@ export const areas = {
   products,
   refunds,
   reviews,
+  search,
   seller,
   settings,
   shopForm,

@@ -7,7 +7,23 @@ import {
   type ShopChanges,
   type ShopDetails,
 } from '@yedina/contract/shop';
+import type { Coordinates, Governorate } from '@yedina/contract/governorates';
+import { pageSchema, type Page } from '@yedina/contract/page';
+import { listedShopSchema, type ListedShop, type RadiusKm } from '@yedina/contract/shop-query';
 import type { Api } from './api';
+
+export type ShopFilter =
+  (Coordinates & { radius: RadiusKm }) | { governorate: Governorate } | { q: string };
+
+const shopPageSchema = pageSchema(listedShopSchema);
+
+export function fetchShops(
+  api: Api,
+  filter: ShopFilter,
+  cursor?: string,
+): Promise<Page<ListedShop>> {
+  return api.get(shopPageSchema, '/shops', { ...filter, cursor });
+}
 
 export function fetchShop(api: Api, shopId: string): Promise<Shop> {
   return api.get(shopSchema, `/shops/${shopId}`);

@@ -20,7 +20,7 @@ const ownQueries = [
   'inbox',
   'health',
 ];
-const browsingQueries = ['catalogue', 'product', 'shop', 'reviews'];
+const browsingQueries = ['catalogue', 'product', 'shop', 'reviews', 'favourites', 'favourite'];
 
 /** Android cannot read back a value over about 2 MB, and a character takes up to 3 bytes. */
 const mostCharacters = 600_000;

@@ -5,27 +5,15 @@ import { View } from 'react-native';
 import type { Picture } from '../../device/photos';
 import { useDeviceTask } from '../../hooks/device-task';
 import { useAnnouncement } from '../../hooks/feedback';
-import { centred, cropAreaOf, cropForUpload, nudged } from '../../lib/framing';
+import { centred, cropAreaOf, cropForUpload } from '../../lib/framing';
 import { useDevice } from '../../providers/runtime-context';
 import type { DraftPhoto } from '../../stores/drafts.store';
 import { Button } from '../controls/Button';
+import { FramingButtons } from '../controls/FramingButtons';
 import { IconButton } from '../controls/IconButton';
 import { Body, Footer } from '../layout/Screen';
-import { Row } from '../layout/Stack';
 import { Notice } from '../states/Notice';
 import { usePhotoWindow } from './photo-window';
-
-const moves = [
-  { icon: 'arrow-left', label: 'photos.left', step: { across: -0.25 } },
-  { icon: 'arrow-up', label: 'photos.up', step: { down: -0.25 } },
-  { icon: 'arrow-down', label: 'photos.down', step: { down: 0.25 } },
-  { icon: 'arrow-right', label: 'photos.right', step: { across: 0.25 } },
-] as const;
-
-const zooms = [
-  { icon: 'zoom-out', label: 'photos.zoomOut', step: { zoom: -0.25 } },
-  { icon: 'zoom-in', label: 'photos.zoomIn', step: { zoom: 0.25 } },
-] as const;
 
 interface CropStepProps {
   picture: Picture;
@@ -51,16 +39,6 @@ export function CropStep({ picture, onTurned, onDone }: CropStepProps): ReactNod
     onDone({ id, fileName: `${id}.jpg`, key: null });
   });
 
-  const button = ({ icon, label, step }: (typeof moves | typeof zooms)[number]): ReactNode => (
-    <IconButton
-      key={icon}
-      icon={icon}
-      label={t(label)}
-      onPress={() => setFraming(nudged(framing, step))}
-      isFilled
-    />
-  );
-
   return (
     <>
       <Body>
@@ -77,8 +55,7 @@ export function CropStep({ picture, onTurned, onDone }: CropStepProps): ReactNod
             }}
           />
         </View>
-        <Row isCentred>
-          {zooms.map(button)}
+        <FramingButtons framing={framing} onChange={setFraming} canMove>
           <IconButton
             icon="rotate-cw"
             label={t('photos.turn')}
@@ -86,10 +63,7 @@ export function CropStep({ picture, onTurned, onDone }: CropStepProps): ReactNod
             isDisabled={turning.isPending}
             isFilled
           />
-        </Row>
-        <Row isCentred style={{ direction: 'ltr' }}>
-          {moves.map(button)}
-        </Row>
+        </FramingButtons>
       </Body>
       <Footer>
         {(keeping.isError || turning.isError) && (

@@ -20,6 +20,8 @@ interface ChipsProps<Value> {
   onChoose: (value: Value) => void;
   /** `line` runs off the screen's edge and scrolls; the others wrap. */
   layout?: 'wrap' | 'centre' | 'line';
+  /** Underlined words, for a second row of choices under a first. */
+  isQuiet?: boolean;
 }
 
 /** One choice among a few. */
@@ -29,8 +31,11 @@ export function Chips<Value>({
   chosen,
   onChoose,
   layout = 'wrap',
+  isQuiet,
 }: ChipsProps<Value>): ReactNode {
   const styles = useStyles();
+  const chosenTone = isQuiet ? 'bronze' : 'inverse';
+  const chosenStyle = isQuiet ? styles.underlined : styles.chosen;
   const chips = (
     <Row
       role="radiogroup"
@@ -46,10 +51,10 @@ export function Chips<Value>({
           label={name}
           aria-checked={value === chosen}
           onPress={() => onChoose(value)}
-          style={[styles.chip, value === chosen && styles.chosen]}
+          style={[isQuiet ? styles.word : styles.chip, value === chosen && chosenStyle]}
         >
           {picture}
-          <Text variant="label" tone={value === chosen ? 'inverse' : 'ink'}>
+          <Text variant="label" tone={value === chosen ? chosenTone : 'ink'}>
             {name}
           </Text>
         </Tappable>
@@ -85,6 +90,13 @@ const useStyles = themedStyles(({ colours, borderWidth }) => ({
     backgroundColor: colours.card,
   },
   chosen: { backgroundColor: colours.bronze, borderColor: colours.bronze },
+  word: {
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  underlined: { borderColor: colours.bronze },
   line: { flexGrow: 0, marginHorizontal: -pageMargin },
   lineContent: { paddingHorizontal: pageMargin },
 }));

@@ -55,7 +55,7 @@ export function Screen({ title, actions, children }: ScreenProps): ReactNode {
 }
 
 interface BodyProps {
-  children: ReactNode;
+  children?: ReactNode;
   /** Shown edge to edge, above the rest. */
   cover?: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -72,7 +72,7 @@ export function Body({ children, cover, onRefresh }: BodyProps): ReactNode {
       refreshControl={onRefresh && <RefreshControl {...pull} />}
     >
       {cover}
-      <View style={styles.body}>{children}</View>
+      {children && <View style={styles.body}>{children}</View>}
     </ScrollView>
   );
 }
@@ -96,7 +96,7 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = themedStyles(({ colours, borderWidth }) => ({
   screen: { flex: 1, backgroundColor: colours.page },
-  scrolled: { flexGrow: 1 },
+  scrolled: { flexGrow: 1, justifyContent: 'center' },
   body: { flexGrow: 1, gap: cardGap, padding: pageMargin, paddingBottom: 24 },
   footer: {
     flexGrow: 0,

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/feedback';
@@ -24,6 +24,13 @@ export function Pager({ photoKeys, firstIndex = 0, renderPhoto }: PagerProps): R
   const position = t('photos.position', { number: shown + 1, total: photoKeys.length });
   useAnnouncement(hasTurned ? position : null);
 
+  const followSwipe = useCallback(
+    ({ viewableItems }: { viewableItems: { index?: number | null }[] }) => {
+      setShown((last) => viewableItems[0]?.index ?? last);
+    },
+    [],
+  );
+
   function turn(step: number): void {
     const index = (shown + step + photoKeys.length) % photoKeys.length;
     list.current?.scrollToIndex({ index, animated: false });
@@ -46,9 +53,7 @@ export function Pager({ photoKeys, firstIndex = 0, renderPhoto }: PagerProps): R
         initialScrollIndex={firstIndex}
         getItemLayout={(_keys, index) => ({ index, length: width, offset: width * index })}
         viewabilityConfig={viewabilityConfig}
-        onViewableItemsChanged={({ viewableItems: [inView] }) =>
-          setShown((last) => inView?.index ?? last)
-        }
+        onViewableItemsChanged={followSwipe}
         renderItem={({ item, index }) => (
           <View aria-hidden={index !== shown} style={{ width }}>
             {renderPhoto(item, index)}

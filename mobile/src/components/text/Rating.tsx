@@ -1,6 +1,6 @@
-import type { Locale } from '@yedina/contract/locale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatTenths } from '../../lib/numbers';
 import { useLocale } from '../../providers/runtime-context';
 import { Row } from '../layout/Stack';
 import { Star } from '../pictures/Star';
@@ -11,14 +11,10 @@ interface Rated {
   ratingCount: number;
 }
 
-function formatAverage({ ratingAvg }: Rated, locale: Locale): string {
-  return ratingAvg.toFixed(1).replace('.', locale === 'en' ? '.' : ',');
-}
-
 /** Null when nobody has rated, since no rating is ever made up. */
 export function useRatingLabel(rated: Rated): string | null {
   const { t } = useTranslation();
-  const average = formatAverage(rated, useLocale());
+  const average = formatTenths(rated.ratingAvg, useLocale());
   return rated.ratingCount > 0 ? t('reviews.average', { average, count: rated.ratingCount }) : null;
 }
 
@@ -29,7 +25,7 @@ export function Rating({ of: rated, isBrief }: { of: Rated; isBrief?: boolean })
   return (
     <Row accessible aria-label={label} gap={4}>
       <Star size={15} isFilled />
-      <Text variant="label">{formatAverage(rated, locale)}</Text>
+      <Text variant="label">{formatTenths(rated.ratingAvg, locale)}</Text>
       {!isBrief && <Text variant="small" tone="soft">{`(${rated.ratingCount})`}</Text>}
     </Row>
   );

@@ -68,4 +68,9 @@ export const photos = {
   },
   previous: { fr: 'Photo précédente', ar: 'الصورة السابقة', en: 'Previous photo' },
   next: { fr: 'Photo suivante', ar: 'الصورة التالية', en: 'Next photo' },
+  enlarge: {
+    fr: 'Voir la photo {{number}} en grand',
+    ar: 'تكبير الصورة {{number}}',
+    en: 'Enlarge photo {{number}}',
+  },
 } as const satisfies Texts;

@@ -7,4 +7,5 @@ export const tabs = {
   Dashboard: { fr: 'Atelier', ar: 'ورشتي', en: 'Dashboard' },
   Products: { fr: 'Produits', ar: 'المنتجات', en: 'Products' },
   Desk: { fr: 'Modération', ar: 'الإشراف', en: 'Queues' },
+  Nearby: { fr: 'À côté', ar: 'بالقرب', en: 'Nearby' },
 } as const satisfies Texts;

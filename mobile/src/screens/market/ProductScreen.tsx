@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useCart, useRuntime, useUser } from '../../providers/runtime-context';
 import { addToCart } from '../../stores/cart.store';
 import { ProductModeration } from '../moderator/ProductModeration';
+import { FavouriteButton } from './FavouriteButton';
 import { PhotoPager } from './PhotoPager';
 import { LatestReviews, MoreFromShop, Summary } from './product-sections';
 
@@ -24,7 +25,15 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): Re
   const isModerator = useUser()?.role === 'moderator';
 
   return (
-    <Screen title={query.data?.shop.name ?? t('market.product')} actions={<CartButton />}>
+    <Screen
+      title={query.data?.shop.name ?? t('market.product')}
+      actions={
+        <>
+          <FavouriteButton productId={route.params.productId} />
+          <CartButton />
+        </>
+      }
+    >
       <Loaded query={query} skeleton="photo">
         {(product) => (
           <>
