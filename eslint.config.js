@@ -10,13 +10,19 @@ function layer(files, forbidden) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
-const backendLayer = (folders, forbidden) => layer([`backend/src/${folders}/**`], ['@yedina/mobile', ...forbidden]);
-const mobileLayer = (folders, forbidden) => layer([`mobile/src/${folders}/**`], ['@yedina/backend', ...forbidden]);
+const backendLayer = (folders, forbidden) =>
+  layer([`backend/src/${folders}/**`], ['@yedina/mobile', ...forbidden]);
+const mobileLayer = (folders, forbidden) =>
+  layer([`mobile/src/${folders}/**`], ['@yedina/backend', ...forbidden]);
 const http = ['express', '**/routes/*', '**/middlewares/*'];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'mobile/android', 'mobile/ios', '**/expo-env.d.ts']),
-  { files: ['mobile/**', 'dev/preview/**'], extends: [expo], settings: { react: { version: '19' } } },
+  {
+    files: ['mobile/**', 'dev/preview/**'],
+    extends: [expo],
+    settings: { react: { version: '19' } },
+  },
   typescript.configs.recommended,
   {
     files: ['{contract,backend,mobile,dev}/**/*.{ts,tsx}'],
@@ -34,11 +40,17 @@ export default defineConfig(
   },
   {
     rules: {
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
       'max-lines': ['error', 300],
     },
   },
-  { files: ['**/i18n/texts/**', '**/locales/**'], rules: { 'max-lines': 'off', 'no-irregular-whitespace': 'off' } },
+  {
+    files: ['**/i18n/texts/**', '**/locales/**'],
+    rules: { 'max-lines': 'off', 'no-irregular-whitespace': 'off' },
+  },
 
   layer(['contract/src/**'], ['@yedina/backend', '@yedina/mobile', 'node:*']),
   layer(['backend/src/**'], ['@yedina/mobile']),
@@ -50,14 +62,27 @@ export default defineConfig(
   mobileLayer('components', ['**/screens/**', 'axios']),
   mobileLayer('screens', ['axios']),
   mobileLayer('{hooks,flows}', ['**/screens/**', '**/components/**']),
-  mobileLayer('{services,stores,device}', ['**/screens/**', '**/components/**', '**/hooks/*', '**/flows/*']),
+  mobileLayer('{services,stores,device}', [
+    '**/screens/**',
+    '**/components/**',
+    '**/hooks/*',
+    '**/flows/*',
+  ]),
   {
     files: ['mobile/src/**'],
     ignores: ['mobile/src/device/**'],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [{ group: ['**/device/*'], allowTypeImports: true, message: 'Take it from useDevice().' }] },
+        {
+          patterns: [
+            {
+              group: ['**/device/*'],
+              allowTypeImports: true,
+              message: 'Take it from useDevice().',
+            },
+          ],
+        },
       ],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
     },
@@ -67,7 +92,15 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [{ group: ['**/device/*', '**/services/*'], allowTypeImports: true, message: 'Go through a hook.' }] },
+        {
+          patterns: [
+            {
+              group: ['**/device/*', '**/services/*'],
+              allowTypeImports: true,
+              message: 'Go through a hook.',
+            },
+          ],
+        },
       ],
     },
   },

@@ -8,6 +8,8 @@ const { shape } = environmentSchema;
 const devEnvironmentSchema = environmentSchema.extend({
   NODE_ENV: z.string().optional(),
   DATABASE_URL: shape.DATABASE_URL.default('postgres://postgres@localhost:5432/yedina_dev'),
+  OPERATOR_NAME: z.string().default('Yedina Demo'),
+  OPERATOR_CONTACT: z.string().default('contact@example.com'),
   PUBLIC_URL: shape.PUBLIC_URL.optional(),
   MEDIA_DIRECTORY: z.string().default(fileURLToPath(new URL('media', import.meta.url))),
   LOG_LEVEL: shape.LOG_LEVEL.unwrap().default('warn'),

@@ -43,7 +43,8 @@ export async function startStack(
     fakes.identity.routes,
     fakes.gateway.routes,
     fakes.push.routes,
-    scriptRoutes(dependencies, fakes.clock), cameraRoutes(dependencies),
+    scriptRoutes(dependencies, fakes.clock),
+    cameraRoutes(dependencies),
   );
   app.use(createApp(dependencies));
 

@@ -1,5 +1,6 @@
 import type { Provider } from '@yedina/contract/auth';
 import type { Logger } from 'pino';
+import type { Registry } from 'prom-client';
 import type { Database } from './db/database';
 import type { IdentityProvider } from './gateways/identity.gateway';
 import type { MediaStorage } from './gateways/media-storage.gateway';
@@ -15,6 +16,7 @@ export interface Dependencies {
   database: Database;
   clock: Clock;
   logger: Logger;
+  metrics: Registry;
   identityProviders: Record<Provider, IdentityProvider | null>;
   mediaStorage: MediaStorage;
   /** Without one, online payment is off and shops sell by transfer. */
@@ -24,6 +26,10 @@ export interface Dependencies {
   settings: {
     /** Where phones, browsers and the gateway reach this server. */
     publicUrl: string;
+    /** Who runs this service, as the privacy page and the terms name them. */
+    operator: { name: string; contact: string };
+    /** Without one, `/metrics` is closed. */
+    metricsToken?: string;
     trustedProxies: number;
     requestsPerMinute: number;
   };

@@ -1,3 +1,4 @@
+import { collectDefaultMetrics } from 'prom-client';
 import { createApp } from './app';
 import { environmentSchema, readEnvironment } from './config/environment';
 import { closeServer, listen } from './config/listen';
@@ -8,6 +9,7 @@ import { runEntry } from './errors/startup-failure';
 await runEntry(async () => {
   const environment = readEnvironment(environmentSchema);
   const dependencies = await openDependencies(environment);
+  collectDefaultMetrics({ register: dependencies.metrics });
   const server = await listen(environment.PORT, createApp(dependencies));
   dependencies.logger.info({ port: environment.PORT }, 'The API is listening');
 

@@ -85,9 +85,7 @@ describe('cancelling', () => {
   test('a paid order is refused to the buyer while the seller has time to answer', async () => {
     const { buyer, order } = await saleAt(server, 'paid');
     server.clock.advance({ days: 6.9 });
-    expect(await outcomeOf(buyer.api.post(`/orders/${order.id}/cancel`))).toBe(
-      '422 order_moved_on',
-    );
+    expect(await outcomeOf(buyer.api.post(`/orders/${order.id}/cancel`))).toBe('422 wrong_status');
   });
 
   test('a paid order unanswered for 7 days refunds the buyer', async () => {

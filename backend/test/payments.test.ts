@@ -101,7 +101,7 @@ describe('a payment whose notification never comes', () => {
   });
 
   test('is not asked for a second time', async () => {
-    expect(await outcomeOf(buyer.api.post(`/orders/${order.id}/pay`))).toBe('422 order_moved_on');
+    expect(await outcomeOf(buyer.api.post(`/orders/${order.id}/pay`))).toBe('422 wrong_status');
   });
 });
 
@@ -123,7 +123,7 @@ describe('money that cannot be applied is refunded', () => {
     await submitPaymentPage(page);
     expect(await readOrder(buyer, order)).toMatchObject({
       status: 'cancelled',
-      refunds: [{ reason: 'paid_after_cancellation', amountMillimes: 52_000 }],
+      refunds: [{ reason: 'paid_too_late', amountMillimes: 52_000 }],
     });
   });
 

@@ -20,7 +20,7 @@ test('a transfer order gives the shop’s IBAN, a reference and seven days', () 
 });
 
 test('a transfer order cannot be paid online', async () => {
-  expect(await outcomeOf(buyer.api.post(`/orders/${order.id}/pay`))).toBe('422 order_moved_on');
+  expect(await outcomeOf(buyer.api.post(`/orders/${order.id}/pay`))).toBe('422 wrong_status');
 });
 
 test('a delivered transfer order has no payout', async () => {
@@ -78,14 +78,14 @@ describe('a transfer that arrives after cancellation', () => {
   test('becomes the shop’s refund and revives nothing', async () => {
     expect(await act(seller, order, 'record-late-transfer')).toMatchObject({
       status: 'cancelled',
-      refunds: [{ owedBy: 'shop', reason: 'paid_after_cancellation' }],
+      refunds: [{ owedBy: 'shop', reason: 'paid_too_late' }],
     });
   });
 
   test('is recorded once', async () => {
     await act(seller, order, 'record-late-transfer');
     expect(await outcomeOf(seller.api.post(`/orders/${order.id}/record-late-transfer`))).toBe(
-      '422 order_moved_on',
+      '422 wrong_status',
     );
   });
 });

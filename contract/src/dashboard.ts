@@ -6,6 +6,7 @@ const sellerTasksSchema = z.object({
   ordersToShip: z.int(),
   transfersToConfirm: z.int(),
   refundsToSend: z.int(),
+  openProjects: z.int(),
 });
 export type SellerTasks = z.infer<typeof sellerTasksSchema>;
 

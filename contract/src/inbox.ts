@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './fields';
 
-export const subjectTypes = ['order', 'payout', 'shop', 'product'] as const;
+export const subjectTypes = ['order', 'payout', 'shop', 'product', 'project', 'projects'] as const;
 
 /** What an inbox item is about, and so which screen it opens. */
 const subjectSchema = z.object({ type: z.enum(subjectTypes), id: idSchema });

@@ -9,6 +9,7 @@ export const limits = {
   minimumSaleMillimes: 500,
   shippingMillimes: 30_000,
   pageRows: 50,
+  notesPerSide: 50,
   searchLength: 200,
   titleLength: 80,
   nameLength: 120,

@@ -1,3 +1,5 @@
+import type { Move, Party } from './moves';
+
 export const orderStatuses = [
   'awaiting_payment',
   'paid',
@@ -9,12 +11,11 @@ export const orderStatuses = [
 ] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
 
+/** The two ways in which an order ends without a sale. */
+export const undoneStatuses: OrderStatus[] = ['cancelled', 'rejected'];
+
 export const paymentMethods = ['online', 'transfer', 'qr'] as const;
 export type PaymentMethod = (typeof paymentMethods)[number];
-
-/** How a user stands to one order. */
-export const parties = ['buyer', 'seller', 'moderator'] as const;
-export type Party = (typeof parties)[number];
 
 /** Each is also the last part of its route: `POST /orders/:id/confirm-transfer`. */
 export const orderActions = [
@@ -48,15 +49,8 @@ export interface OrderFacts {
   hasOpenProblem: boolean;
 }
 
-interface OrderMove {
-  action: OrderAction;
-  by: readonly Party[];
-  from: readonly OrderStatus[];
-  onlyIf?: (order: OrderFacts) => boolean;
-}
-
-/** Who may do what to an order, and from which status. Whatever is not here is refused. */
-const orderMoves: OrderMove[] = [
+/** Who may do what to an order, and from which status. */
+export const orderMoves: Move<OrderAction, OrderFacts>[] = [
   {
     action: 'pay',
     by: ['buyer'],
@@ -73,22 +67,6 @@ const orderMoves: OrderMove[] = [
   { action: 'reject', by: ['seller'], from: ['paid'] },
   { action: 'ship', by: ['seller'], from: ['accepted'] },
   { action: 'deliver', by: ['buyer'], from: ['shipped'] },
-
-  { action: 'cancel', by: ['buyer'], from: ['awaiting_payment'] },
-  { action: 'cancel', by: ['buyer'], from: ['paid'], onlyIf: (order) => order.isAnswerOverdue },
-  { action: 'cancel', by: ['seller', 'moderator'], from: ['accepted'] },
-  {
-    action: 'cancel',
-    by: ['moderator'],
-    from: ['awaiting_payment', 'shipped'],
-    onlyIf: (order) => order.hasOpenProblem,
-  },
-  {
-    action: 'record-late-transfer',
-    by: ['seller', 'moderator'],
-    from: ['cancelled'],
-    onlyIf: (order) => order.isTransferMissing,
-  },
 
   {
     action: 'report-problem',
@@ -108,20 +86,23 @@ const orderMoves: OrderMove[] = [
     from: orderStatuses,
     onlyIf: (order) => order.hasOpenProblem,
   },
+
+  { action: 'cancel', by: ['buyer'], from: ['awaiting_payment'] },
+  { action: 'cancel', by: ['buyer'], from: ['paid'], onlyIf: (order) => order.isAnswerOverdue },
+  { action: 'cancel', by: ['seller', 'moderator'], from: ['accepted'] },
+  {
+    action: 'cancel',
+    by: ['moderator'],
+    from: ['awaiting_payment', 'shipped'],
+    onlyIf: (order) => order.hasOpenProblem,
+  },
+  {
+    action: 'record-late-transfer',
+    by: ['seller', 'moderator'],
+    from: ['cancelled'],
+    onlyIf: (order) => order.isTransferMissing,
+  },
 ];
-
-export function allowedActions(order: OrderFacts, party: Party): OrderAction[] {
-  const moves = orderMoves.filter(
-    ({ by, from, onlyIf }) =>
-      by.includes(party) && from.includes(order.status) && (onlyIf?.(order) ?? true),
-  );
-  return orderActions.filter((action) => moves.some((move) => move.action === action));
-}
-
-/** Tells "not yours to do" from "not now". */
-export function isEverAllowed(action: OrderAction, party: Party): boolean {
-  return orderMoves.some((move) => move.action === action && move.by.includes(party));
-}
 
 /** Whoever disappoints the other side, or acts in their place, says why. */
 export function needsExplanation(action: OrderAction, party: Party): boolean {

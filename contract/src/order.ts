@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { idSchema, optionalTextSchema, textSchema, timestampSchema } from './fields';
 import { limits } from './limits';
-import { orderActions, orderStatuses, parties, paymentMethods } from './order-moves';
+import { parties } from './moves';
+import { noteSchema } from './note';
+import { orderActions, orderStatuses, paymentMethods } from './order-moves';
 import { pageQuerySchema } from './page';
 import { refundSchema } from './refund';
 import { ownReviewSchema } from './review';
@@ -22,6 +24,7 @@ export const orderEventKinds = [
   'cancelled',
   'out_of_stock',
   'lapsed',
+  'code_spent',
   'shop_closed',
   'late_transfer',
   'problem_reported',
@@ -64,6 +67,8 @@ export const orderSchema = z.object({
   buyerId: idSchema,
   shopId: idSchema,
   shopName: z.string(),
+  /** For moderators alone, who may have to reach a seller who has left. */
+  shopContact: z.string().nullable(),
   /** How the caller stands to this order. */
   party: z.enum(parties),
   /** What the table of moves lets the caller do now, by the server's clock. */
@@ -79,6 +84,7 @@ export const orderSchema = z.object({
   iban: z.string().nullable(),
   transferRef: z.string().nullable(),
   paymentRef: z.string().nullable(),
+  projectId: idSchema.nullable(),
   carrier: z.string().nullable(),
   trackingNo: z.string().nullable(),
   /** When the present status runs out: the time to pay, to answer, or to confirm delivery. */
@@ -87,6 +93,7 @@ export const orderSchema = z.object({
   isStockShort: z.boolean(),
   hasOpenProblem: z.boolean(),
   events: z.array(orderEventSchema),
+  notes: z.array(noteSchema),
   refunds: z.array(refundSchema),
   reviews: z.array(ownReviewSchema),
   createdAt: timestampSchema,

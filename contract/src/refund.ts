@@ -7,7 +7,7 @@ export const refundReasons = [
   'cancelled',
   'paid_twice',
   'wrong_amount',
-  'paid_after_cancellation',
+  'paid_too_late',
 ] as const;
 export type RefundReason = (typeof refundReasons)[number];
 

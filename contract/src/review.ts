@@ -15,7 +15,7 @@ const writtenReviewSchema = z.object({
 /** A review as anyone may read it. */
 export const reviewSchema = writtenReviewSchema.extend({
   shopId: idSchema,
-  /** A first name and an initial. */
+  /** A first name and an initial, or "Former user" in the reader's language. */
   authorName: z.string(),
   reported: z.boolean(),
 });

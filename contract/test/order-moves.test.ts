@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { allowedActions } from '../src/order-moves';
+import { allowedActions } from '../src/moves';
+import { orderMoves } from '../src/order-moves';
 
 const online = {
   isPaidOnline: true,
@@ -10,7 +11,7 @@ const online = {
 const missingTransfer = { ...online, isPaidOnline: false, isTransferMissing: true };
 
 function actionsOfEachParty(order) {
-  return ['buyer', 'seller', 'moderator'].map((party) => allowedActions(order, party));
+  return ['buyer', 'seller', 'moderator'].map((party) => allowedActions(orderMoves, order, party));
 }
 
 test.each([
@@ -39,13 +40,13 @@ test.each([
 );
 
 test('the buyer may cancel a paid order once the seller’s answer is overdue', () => {
-  expect(allowedActions({ ...online, status: 'paid', isAnswerOverdue: true }, 'buyer')).toEqual([
-    'cancel',
-  ]);
+  expect(
+    allowedActions(orderMoves, { ...online, status: 'paid', isAnswerOverdue: true }, 'buyer'),
+  ).toEqual(['cancel']);
 });
 
 test('an open problem lets a moderator close it or cancel a shipped order', () => {
   expect(
-    allowedActions({ ...online, status: 'shipped', hasOpenProblem: true }, 'moderator'),
+    allowedActions(orderMoves, { ...online, status: 'shipped', hasOpenProblem: true }, 'moderator'),
   ).toEqual(['close-problem', 'cancel']);
 });

@@ -22,10 +22,13 @@ async function checkBundle(platform: string): Promise<Findings> {
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
 
   return {
-    [`The ${platform} bundle is the app`]: sources.includes('/mobile/src/App.tsx') ? [] : ['App.tsx is not in it'],
-    [`The ${platform} bundle holds nothing from dev/, the server or the browser`]: sources.filter((source) =>
-      /^\/(dev|backend|mobile\/test)\/|\/react-native-web\//.test(source),
+    [`The ${platform} bundle is the app`]: sources.includes('/mobile/src/App.tsx')
+      ? []
+      : ['App.tsx is not in it'],
+    [`The ${platform} bundle holds nothing from dev/, the server or the browser`]: sources.filter(
+      (source) => /^\/(dev|backend|mobile\/test)\/|\/react-native-web\//.test(source),
     ),
-    [`The ${platform} bundle is at most ${mostBytes} bytes`]: size > mostBytes ? [`${size} bytes`] : [],
+    [`The ${platform} bundle is at most ${mostBytes} bytes`]:
+      size > mostBytes ? [`${size} bytes`] : [],
   };
 }

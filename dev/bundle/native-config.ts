@@ -2,15 +2,31 @@ import { execFileSync } from 'node:child_process';
 import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { mobileFolder, type Findings } from './bundles';
 
-const androidPermissions = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA', 'INTERNET', 'RECORD_AUDIO', 'VIBRATE'];
-const iosPermissions = ['Camera', 'LocationWhenInUse', 'Microphone', 'PhotoLibrary', 'SpeechRecognition'];
+const androidPermissions = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'CAMERA',
+  'INTERNET',
+  'RECORD_AUDIO',
+  'VIBRATE',
+];
+const iosPermissions = [
+  'Camera',
+  'LocationWhenInUse',
+  'Microphone',
+  'PhotoLibrary',
+  'SpeechRecognition',
+];
 
 /** Generates the native projects in a copy, which leaves a developer's own ones alone. */
 export async function checkNativeConfig(): Promise<Findings> {
   const copy = await mkdtemp(`${mobileFolder}/dist/native-`);
   try {
-    for (const name of ['package.json', 'app.config.ts', 'assets']) await cp(`${mobileFolder}/${name}`, `${copy}/${name}`, { recursive: true });
-    execFileSync('npx', ['expo', 'prebuild', copy, '--no-install'], { env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } });
+    for (const name of ['package.json', 'app.config.ts', 'assets'])
+      await cp(`${mobileFolder}/${name}`, `${copy}/${name}`, { recursive: true });
+    execFileSync('npx', ['expo', 'prebuild', copy, '--no-install'], {
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    });
     return await inspectProjects((path) => readFile(`${copy}/${path}`, 'utf8'));
   } finally {
     await rm(copy, { recursive: true });
@@ -22,10 +38,21 @@ async function inspectProjects(read: (path: string) => Promise<string>): Promise
   const infoPlist = await read('ios/Yedina/Info.plist');
   const usage = /NS(\w+)UsageDescription/g;
   return {
-    'Android asks for what the app uses': differences(manifest, /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g, androidPermissions),
+    'Android asks for what the app uses': differences(
+      manifest,
+      /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g,
+      androidPermissions,
+    ),
     'iOS asks for what the app uses': differences(infoPlist, usage, iosPermissions),
-    'iOS explains each permission in Arabic': differences(await read('ios/Yedina/Supporting/ar.lproj/InfoPlist.strings'), usage, iosPermissions),
-    'Both open yedina: links': manifest.includes('android:scheme="yedina"') && infoPlist.includes('<string>yedina</string>') ? [] : ['the scheme is missing'],
+    'iOS explains each permission in Arabic': differences(
+      await read('ios/Yedina/Supporting/ar.lproj/InfoPlist.strings'),
+      usage,
+      iosPermissions,
+    ),
+    'Both open yedina: links':
+      manifest.includes('android:scheme="yedina"') && infoPlist.includes('<string>yedina</string>')
+        ? []
+        : ['the scheme is missing'],
   };
 }
 

@@ -2,37 +2,24 @@ import type { Order } from '@yedina/contract/order';
 import type { OrderStatus } from '@yedina/contract/order-moves';
 import { pageSchema } from '@yedina/contract/page';
 import { payoutSchema } from '@yedina/contract/payout';
-import type { Product } from '@yedina/contract/product';
 import { reviewSchema, type Review } from '@yedina/contract/review';
 import { act, placeOrder, type Terms } from '../scenarios/orders';
 import { answerTo, signUp, type Person } from '../scenarios/people';
 import { bringTo } from '../scenarios/sales';
-import { pendingSeller, type Seller } from '../scenarios/shops';
+import { pendingSeller } from '../scenarios/shops';
 import type { Stack } from '../stack';
+import { offerAt, type Cast, type Shelf } from './cast';
+import { playProjects } from './projects';
 import { demoReviews, type DemoReview } from './reviews';
 
 /** How far back the demo starts. `playHistory` brings the clock back to today. */
 export const demoDays = 12;
 
-export interface Stall {
-  seller: Seller;
-  products: Product[];
-}
-
-export interface Cast {
-  stalls: Stall[];
-  shopper: Person;
-  business: Person;
-  moderator: Person;
-}
-
-/** A shop's place in the demo, then a product's place in that shop. */
-export type Shelf = [shop: number, product: number];
-
 /** Gives each test login something to look at: an order in every status, and a full desk. */
 export async function playHistory(stack: Stack, cast: Cast): Promise<void> {
   const reviews: Review[] = [];
   for (const review of demoReviews) reviews.push(await buyAndReview(stack, cast, review));
+  await playProjects(stack, cast);
   stack.clock.advance({ days: 8 });
   await sendOldestPayouts(cast.moderator);
 
@@ -51,17 +38,6 @@ export async function playHistory(stack: Stack, cast: Cast): Promise<void> {
   await buy(cast, cast.shopper, [0, 1], 'paid', { qty: 2 });
   await buy(cast, cast.shopper, [0, 2], 'awaiting_payment', { method: 'transfer' });
   await fillModeratorDesk(stack, cast, reviews);
-}
-
-export function offerAt(
-  { stalls }: Cast,
-  [shopIndex, productIndex]: Shelf,
-): { seller: Seller; product: Product } {
-  const stall = stalls[shopIndex];
-  const product = stall?.products[productIndex];
-  if (!stall || !product)
-    throw new Error(`The demo has no product ${productIndex} in shop ${shopIndex}`);
-  return { seller: stall.seller, product };
 }
 
 async function buy(
@@ -114,7 +90,7 @@ async function fillModeratorDesk(stack: Stack, cast: Cast, reviews: Review[]): P
   const { seller } = offerAt(cast, [3, 0]);
   await seller.api
     .patch(`/shops/${seller.shop.id}`)
-    .send({ associationName: `${seller.shop.associationName} 2` })
+    .send({ iban: 'TN5908000000000000000258' })
     .expect(200);
   for (const review of reviews.filter(({ stars }) => stars === 1)) {
     await seller.api.post(`/reviews/${review.id}/report`).expect(200);

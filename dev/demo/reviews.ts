@@ -1,4 +1,4 @@
-import type { Shelf } from './history';
+import type { Shelf } from './cast';
 
 export interface DemoReview {
   author: string;
@@ -48,6 +48,6 @@ export const demoReviews: DemoReview[] = [
   { author: 'أحمد تجريبي', shelf: [4, 0], stars: 4, text: 'جودة ممتازة وسعر معقول.' },
   { author: 'Olfa Test', shelf: [5, 0], stars: 5, text: '' },
   { author: 'Mehdi Test', shelf: [6, 0], stars: 5, text: 'Exactement comme décrit.' },
-  { author: 'Dorra Test', shelf: [0, 1], stars: 5, text: 'On s’en sert tous les jours.' },
+  { author: 'Dorra Test', shelf: [0, 0], stars: 5, text: 'Il éclaire tout le salon.' },
   { author: 'Promo Test', shelf: [3, 1], stars: 1, text: 'Moins cher sur ma page, venez voir !' },
 ];

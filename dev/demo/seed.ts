@@ -15,9 +15,10 @@ import {
   type Seller,
 } from '../scenarios/shops';
 import type { Stack } from '../stack';
+import type { Stall } from './cast';
 import type { DemoProduct } from './demo-shop';
 import { drawPicture } from './draw-picture';
-import { demoDays, playHistory, type Stall } from './history';
+import { demoDays, playHistory } from './history';
 import { demoShops } from './shops/all';
 
 /** Fills an empty database through the API, so that the demo obeys every rule. */
@@ -86,5 +87,3 @@ async function withPhotos(
   const uploads = pictures.map(async (name) => uploadPhoto(seller, await drawPicture(name)));
   return { ...details, photoKeys: await Promise.all(uploads) };
 }
-
-

@@ -22,7 +22,16 @@ function Preview(): ReactNode {
 function PhoneShapedWindow(): ReactNode {
   return (
     <div style={{ flex: 1, display: 'grid', placeItems: 'center', background: '#E8E2D9' }}>
-      <iframe title="Yedina" src={window.location.href} style={{ width: 390, height: 'min(844px, 94vh)', border: '8px solid #2C2825', borderRadius: 32 }} />
+      <iframe
+        title="Yedina"
+        src={window.location.href}
+        style={{
+          width: 390,
+          height: 'min(844px, 94vh)',
+          border: '8px solid #2C2825',
+          borderRadius: 32,
+        }}
+      />
     </div>
   );
 }

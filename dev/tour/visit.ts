@@ -21,6 +21,7 @@ export interface Visit {
   look: Look;
   faults: string[];
   open(query?: string): Promise<void>;
+  onAnotherPhone(name: string): Promise<Visit>;
   signInAs(login: Role | 'new'): Promise<void>;
   tap(...controls: Words[]): Promise<void>;
   field(label: Words): Locator;
@@ -36,13 +37,8 @@ interface VisitPlan {
   name: string;
 }
 
-export async function startVisit({
-  browser,
-  previewUrl,
-  stack,
-  look,
-  name,
-}: VisitPlan): Promise<Visit> {
+export async function startVisit(plan: VisitPlan, faults: string[] = []): Promise<Visit> {
+  const { browser, previewUrl, stack, look, name } = plan;
   const page = await openPage(browser, previewUrl, look);
   const labelled = (words: Words, selector: string): Locator =>
     page
@@ -55,7 +51,12 @@ export async function startVisit({
     page,
     stack,
     look,
-    faults: [],
+    faults,
+    async onAnotherPhone(otherName) {
+      const other = await startVisit({ ...plan, name: otherName }, faults);
+      page.on('close', () => void other.page.context().close());
+      return other;
+    },
     open: async (query = '') => void (await page.goto(`${previewUrl}/?api=${stack.url}&${query}`)),
     async signInAs(login) {
       await visit.tap('account.continueWith_google');

@@ -1,8 +1,11 @@
 import type { Visit } from './visit';
 import { walkAsArtisan, walkAsNewArtisan } from './walks/artisan';
+import { walkAsBusiness } from './walks/business';
+import { walkAtAFair } from './walks/fair';
 import { walkAsGuest } from './walks/guest';
 import { walkAsModerator } from './walks/moderator';
 import { walkAsShopper } from './walks/shopper';
+import { walkWebPages } from './walks/web-pages';
 
 /** In this order, on one demo: each finds what those before it left. */
 export const walks: Record<string, (visit: Visit) => Promise<void>> = {
@@ -10,5 +13,8 @@ export const walks: Record<string, (visit: Visit) => Promise<void>> = {
   shopper: walkAsShopper,
   'new-artisan': walkAsNewArtisan,
   artisan: walkAsArtisan,
+  fair: walkAtAFair,
+  business: walkAsBusiness,
   moderator: walkAsModerator,
+  web: walkWebPages,
 };

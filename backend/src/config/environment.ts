@@ -9,6 +9,9 @@ export const databaseEnvironmentSchema = z.object({
 
 export const environmentSchema = databaseEnvironmentSchema.extend({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  OPERATOR_NAME: z.string(),
+  OPERATOR_CONTACT: z.string(),
+  METRICS_TOKEN: z.string().min(16).optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   MEDIA_DIRECTORY: z.string().default('media'),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),

@@ -1,3 +1,4 @@
+import { Registry } from 'prom-client';
 import { openDatabase } from '../db/database';
 import type { Dependencies } from '../dependencies';
 import { createDiskStorage } from '../gateways/media-storage.gateway';
@@ -9,7 +10,10 @@ export async function openDependencies(environment: Environment): Promise<Depend
   const logger = createLogger(environment.LOG_LEVEL);
   return {
     logger,
+    metrics: new Registry(),
     settings: {
+      operator: { name: environment.OPERATOR_NAME, contact: environment.OPERATOR_CONTACT },
+      metricsToken: environment.METRICS_TOKEN,
       publicUrl: environment.PUBLIC_URL,
       trustedProxies: environment.TRUSTED_PROXIES,
       requestsPerMinute: environment.REQUESTS_PER_MINUTE,

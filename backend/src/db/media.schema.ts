@@ -2,7 +2,7 @@ import { index, pgEnum, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { users } from './user.schema';
 
-export const photoUseEnum = pgEnum('photo_use', ['profile', 'product']);
+export const photoUseEnum = pgEnum('photo_use', ['profile', 'product', 'project']);
 
 export const photos = pgTable(
   'photos',
@@ -13,9 +13,13 @@ export const photos = pgTable(
       .references(() => users.id),
     /** Null until it is attached to something. It decides who may see the photo. */
     usedFor: photoUseEnum(),
-    createdAt: timestamp(instant).notNull(),
+    /** Set while it is attached to nothing, which a sweep does not allow for long. */
+    unusedSince: timestamp(instant),
   },
-  (table) => [index('photos_by_owner').on(table.ownerId)],
+  (table) => [
+    index('photos_by_owner').on(table.ownerId),
+    index('photos_unused').on(table.unusedSince),
+  ],
 );
 export type PhotoRow = typeof photos.$inferSelect;
 export type PhotoUse = NonNullable<PhotoRow['usedFor']>;

@@ -3,6 +3,7 @@ import { orderStatuses, paymentMethods } from '@yedina/contract/order-moves';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   index,
   integer,
@@ -12,10 +13,14 @@ import {
   primaryKey,
   text,
   timestamp,
+  uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { products } from './product.schema';
+import { projects } from './project.schema';
+import { qrCharges } from './qr-charge.schema';
 import { shops } from './shop.schema';
 import { users } from './user.schema';
 
@@ -44,6 +49,10 @@ export const orders = pgTable(
     address: jsonb().$type<Address>(),
     iban: text(),
     paymentRef: text(),
+    projectId: uuid().references((): AnyPgColumn => projects.id, { onDelete: 'set null' }),
+    qrChargeId: uuid().references(() => qrCharges.id),
+    /** Placed by a business, and so due a certificate once it is paid. */
+    isForBusiness: boolean().notNull().default(false),
     carrier: text(),
     trackingNo: text(),
     remindedAt: timestamp(instant),
@@ -69,6 +78,12 @@ export const orders = pgTable(
       'orders_shipped_are_tracked',
       sql`${table.status} <> 'shipped' or ${table.trackingNo} is not null`,
     ),
+    uniqueIndex('orders_one_paid_per_qr_charge')
+      .on(table.qrChargeId)
+      .where(sql`${table.qrChargeId} is not null and ${table.paidAt} is not null`),
+    index('orders_by_project')
+      .on(table.projectId)
+      .where(sql`${table.projectId} is not null`),
     index('orders_by_buyer').on(table.buyerId, table.createdAt, table.id),
     index('orders_by_shop').on(table.shopId, table.createdAt, table.id),
     index('orders_unpaid')
@@ -99,6 +114,7 @@ export const orderItems = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.orderId, table.position] }),
+    index('order_items_by_product').on(table.productId),
     check('order_items_amounts_positive', sql`${table.unitMillimes} > 0 and ${table.qty} > 0`),
   ],
 );

@@ -28,9 +28,8 @@ export const reviews = pgTable(
     shopId: uuid()
       .notNull()
       .references(() => shops.id),
-    authorId: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** Null once the author has left. */
+    authorId: uuid().references(() => users.id),
     stars: integer().notNull(),
     text: text().notNull(),
     reported: boolean().notNull().default(false),

@@ -23,6 +23,8 @@ export const signInAttempts = pgTable('sign_in_attempts', {
   codeVerifier: text().notNull(),
   /** Lets the phone prove to this server that it began the trip. */
   phoneChallenge: text().notNull(),
+  /** Where the browser goes afterwards, when that is not the app. */
+  returnUrl: text(),
   authorizationCode: text(),
   ticketHash: text().unique('sign_in_attempts_ticket_hash_unique'),
   expiresAt: timestamp(instant).notNull(),

@@ -45,13 +45,18 @@ export const shops = pgTable(
     /** Set while the shop, or a requested change, waits for a moderator. */
     submittedAt: timestamp(instant),
     verifiedAt: timestamp(instant),
+    /** Its owner has left. The row is blank, and stays for the order records to point to. */
+    deletedAt: timestamp(instant),
     starsTotal: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
     createdAt: timestamp(instant).notNull(),
   },
   (table) => [
     check('shops_shipping_in_range', sql`${table.shippingMillimes} between 0 and 30000`),
-    check('shops_iban_is_tunisian', sql`${table.iban} ~ '^TN59[0-9]{20}$'`),
+    check(
+      'shops_iban_is_tunisian',
+      sql`${table.iban} ~ '^TN59[0-9]{20}$' or ${table.deletedAt} is not null`,
+    ),
     check(
       'shops_rating_in_range',
       sql`${table.starsTotal} between ${table.ratingCount} and 5 * ${table.ratingCount}`,

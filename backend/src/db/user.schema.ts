@@ -24,6 +24,7 @@ export const users = pgTable(
     highContrast: boolean().notNull().default(false),
     autoSpeak: boolean().notNull().default(false),
     pushToken: text().unique('users_push_token_unique'),
+    deletionRequestedAt: timestamp(instant),
     createdAt: timestamp(instant).notNull(),
   },
   // An account is never its e-mail: Facebook may give none.

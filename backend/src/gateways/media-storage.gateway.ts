@@ -1,4 +1,4 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** One photo as WebP, at one width. */
@@ -10,6 +10,7 @@ export interface Rendition {
 export interface MediaStorage {
   save(key: string, renditions: Rendition[]): Promise<void>;
   read(key: string, width: number): Promise<Buffer>;
+  remove(key: string): Promise<void>;
 }
 
 export function createDiskStorage(directory: string): MediaStorage {
@@ -23,5 +24,6 @@ export function createDiskStorage(directory: string): MediaStorage {
       await Promise.all(renditions.map(({ width, bytes }) => writeFile(fileOf(key, width), bytes)));
     },
     read: (key, width) => readFile(fileOf(key, width)),
+    remove: (key) => rm(folderOf(key), { recursive: true, force: true }),
   };
 }

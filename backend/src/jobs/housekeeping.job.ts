@@ -1,15 +1,28 @@
+import { recordKeepingYears } from '@yedina/contract/deletion';
 import type { Dependencies } from '../dependencies';
 import { daysBefore } from '../lib/time';
+import {
+  eraseSettledShopAccounts,
+  purgeOrdersOfDeletedUsers,
+} from '../repositories/erasure.repository';
 import { deleteKeysUsedBefore } from '../repositories/idempotency.repository';
 import { deleteExpiredSessions } from '../repositories/session.repository';
 import { deleteExpiredSignInAttempts } from '../repositories/sign-in.repository';
+import { removeUnusedPhotos } from '../services/media.service';
 
 /** A phone may hold an unanswered request for as long as it stays without a network. */
 const idempotencyDays = 90;
 
-export async function clearExpiredRecords({ database, clock }: Dependencies): Promise<void> {
+export async function clearExpiredRecords(dependencies: Dependencies): Promise<void> {
+  const { database, clock } = dependencies;
   const now = clock.now();
   await deleteExpiredSessions(database, now);
   await deleteExpiredSignInAttempts(database, now);
   await deleteKeysUsedBefore(database, daysBefore(now, idempotencyDays));
+  await eraseSettledShopAccounts(database);
+  await purgeOrdersOfDeletedUsers(
+    database,
+    daysBefore(now, Math.ceil(recordKeepingYears * 365.25)),
+  );
+  await removeUnusedPhotos(dependencies);
 }

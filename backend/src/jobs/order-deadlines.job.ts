@@ -10,12 +10,16 @@ import {
 import { cancelOrder, deliverOrder } from '../services/fulfilment.service';
 import { changeOrder, systemStep, type OrderStep } from '../services/order-event.service';
 
+/** An order made by scanning a QR code ends when that code does. */
+const delaysInDays: Record<TimeRule, number> = { ...orderDelaysInDays, qrCharge: 0 };
+
 export async function applyOrderDeadlines(dependencies: Dependencies): Promise<void> {
   // Cancelling comes first, so that after downtime nobody is reminded of a lapsed order.
   await applyRule(dependencies, 'payment', (step) => cancelOrder(step, 'lapsed'));
   await applyRule(dependencies, 'transferReminder', (step) =>
     changeOrder(step, 'reminded', { remindedAt: step.now }),
   );
+  await applyRule(dependencies, 'qrCharge', (step) => cancelOrder(step, 'code_spent'));
   await applyRule(dependencies, 'automaticDelivery', deliverOrder);
 }
 
@@ -24,7 +28,7 @@ async function applyRule(
   rule: TimeRule,
   perform: (step: OrderStep) => Promise<void>,
 ): Promise<void> {
-  const cutoff = daysBefore(clock.now(), orderDelaysInDays[rule]);
+  const cutoff = daysBefore(clock.now(), delaysInDays[rule]);
   await sweepEach(logger, await findOverdueOrders(database, rule, cutoff), ({ id }) =>
     database.transaction(async (transaction) => {
       const order = await lockOrderIfOverdue(transaction, id, rule, cutoff);

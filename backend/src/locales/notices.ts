@@ -104,6 +104,62 @@ export const noticeTexts = {
     en: '{{amount, money}} was sent to you for order {{reference, code}}.',
   },
 
+  order_note: {
+    fr: 'Nouveau message sur la commande {{reference, code}}.',
+    ar: 'رسالة جديدة بشأن الطلب {{reference, code}}.',
+    en: 'New note on order {{reference, code}}.',
+  },
+  project_note: {
+    fr: 'Nouveau message sur le projet « {{title}} ».',
+    ar: 'رسالة جديدة بشأن مشروع «{{title}}».',
+    en: 'New note on the project “{{title}}”.',
+  },
+  project_sent: {
+    fr: 'Nouveau projet : « {{title}} ». Envoyez votre devis.',
+    ar: 'مشروع جديد: «{{title}}». أرسل عرض سعرك.',
+    en: 'New project: “{{title}}”. Send your quote.',
+  },
+  project_quoted: {
+    fr: 'Devis reçu pour « {{title}} » : {{amount, money}}.',
+    ar: 'وصل عرض سعر لـ«{{title}}»: {{amount, money}}.',
+    en: 'A quote has come for “{{title}}”: {{amount, money}}.',
+  },
+  project_accepted: {
+    fr: 'Votre devis pour « {{title}} » est accepté. Attendez le paiement pour commencer.',
+    ar: 'قُبل عرض سعرك لـ«{{title}}». انتظر الدفع قبل أن تبدأ.',
+    en: 'Your quote for “{{title}}” is accepted. Wait for the payment before you start.',
+  },
+  project_reopened: {
+    fr: '« {{title}} » n’a pas été payé. Son devis peut de nouveau être accepté.',
+    ar: 'لم يُدفع «{{title}}». يمكن قبول عرض سعره من جديد.',
+    en: '“{{title}}” was not paid. Its quote can be accepted again.',
+  },
+  project_milestone: {
+    fr: '« {{title}} » est réalisé à {{percent}} %.',
+    ar: 'بلغ إنجاز «{{title}}» نسبة {{percent}}٪.',
+    en: '“{{title}}” is {{percent}}% done.',
+  },
+  project_completed: {
+    fr: 'Le projet « {{title}} » est terminé.',
+    ar: 'اكتمل مشروع «{{title}}».',
+    en: 'The project “{{title}}” is complete.',
+  },
+  project_declined: {
+    fr: 'L’atelier a décliné le projet « {{title}} ».',
+    ar: 'اعتذرت الورشة عن مشروع «{{title}}».',
+    en: 'The workshop declined the project “{{title}}”.',
+  },
+  project_cancelled: {
+    fr: 'Le projet « {{title}} » est annulé.',
+    ar: 'أُلغي مشروع «{{title}}».',
+    en: 'The project “{{title}}” is cancelled.',
+  },
+  project_withdrawn: {
+    fr: 'Un de vos projets est retiré : l’autre partie a supprimé son compte.',
+    ar: 'سُحب أحد مشاريعك لأن الطرف الآخر حذف حسابه.',
+    en: 'One of your projects is withdrawn: the other side deleted their account.',
+  },
+
   review_received: {
     fr: 'Nouvel avis sur « {{title}} » : {{stars}} sur 5.',
     ar: 'تقييم جديد لـ«{{title}}»: {{stars}} من 5.',

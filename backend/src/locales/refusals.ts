@@ -177,10 +177,10 @@ export const refusalTexts = {
     en: 'The payment service is not answering. Try again in a moment.',
   },
 
-  order_moved_on: {
-    fr: 'L’état de cette commande ne permet pas cette action.',
-    ar: 'حالة هذا الطلب لا تسمح بهذا الإجراء.',
-    en: 'This order’s status does not allow this.',
+  wrong_status: {
+    fr: 'Cette action n’est pas possible à cette étape.',
+    ar: 'هذا الإجراء غير ممكن في هذه المرحلة.',
+    en: 'This cannot be done at this stage.',
   },
   explanation_needed: {
     fr: 'Écrivez quelques mots d’explication.',
@@ -201,6 +201,32 @@ export const refusalTexts = {
     fr: 'L’acheteur n’a pas encore donné son compte bancaire.',
     ar: 'لم يقدّم المشتري حسابه البنكي بعد.',
     en: 'The buyer has not given a bank account yet.',
+  },
+
+  expired: {
+    fr: 'Ce code a expiré. Demandez-en un nouveau au vendeur.',
+    ar: 'انتهت صلاحية هذا الرمز. اطلب من البائع رمزا جديدا.',
+    en: 'This code has expired. Ask the seller for a new one.',
+  },
+  already_paid: {
+    fr: 'Ce code est déjà payé.',
+    ar: 'هذا الرمز مدفوع من قبل.',
+    en: 'This code is already paid.',
+  },
+  deadline_passed: {
+    fr: 'Cette date est déjà passée.',
+    ar: 'هذا التاريخ قد مضى.',
+    en: 'This date has already passed.',
+  },
+  too_many_notes: {
+    fr: 'Vous avez atteint la limite de {{most}} messages.',
+    ar: 'بلغت الحد الأقصى وهو {{most}} رسالة.',
+    en: 'You have reached the limit of {{most}} notes.',
+  },
+  reader_gone: {
+    fr: 'Cette personne a supprimé son compte.',
+    ar: 'حذف هذا الشخص حسابه.',
+    en: 'This person has deleted their account.',
   },
 
   review_too_early: {

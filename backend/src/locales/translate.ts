@@ -1,11 +1,18 @@
 import type { Locale } from '@yedina/contract/locale';
 import { createTranslator } from '@yedina/contract/translator';
+import { legalTexts } from './legal';
 import { noticeTexts } from './notices';
 import { pageTexts } from './pages';
 import { refusalTexts } from './refusals';
 import { wordTexts } from './words';
 
-const areas = { notices: noticeTexts, pages: pageTexts, refusals: refusalTexts, words: wordTexts };
+const areas = {
+  legal: legalTexts,
+  notices: noticeTexts,
+  pages: pageTexts,
+  refusals: refusalTexts,
+  words: wordTexts,
+};
 type Areas = typeof areas;
 
 type TextKey = { [Area in keyof Areas]: `${Area}.${keyof Areas[Area] & string}` }[keyof Areas];

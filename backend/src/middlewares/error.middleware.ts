@@ -1,11 +1,12 @@
 import type { ErrorBody } from '@yedina/contract/error';
 import { limits } from '@yedina/contract/limits';
 import type { Locale } from '@yedina/contract/locale';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { Refusal } from '../errors/refusal';
 import type { RefusalCode } from '../locales/refusals';
 import { translate } from '../locales/translate';
+import { errorPage } from '../pages/error.page';
 import { localeOf } from '../routes/request';
 
 /** Every other refusal is a 422: bad input, or a rule that says no. */
@@ -21,11 +22,21 @@ const statuses: Partial<Record<RefusalCode, number>> = {
   gateway_unreachable: 502,
 };
 
+/** Marks a route whose errors a person reads in a browser. */
+export const asWebPage: RequestHandler = (_request, response, next) => {
+  response.locals.isWebPage = true;
+  next();
+};
+
 export function answerErrors(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const refusal = toRefusal(error);
     if (refusal.code === 'server_fault') logger.error({ err: error }, 'A request failed');
-    response.status(statuses[refusal.code] ?? 422).json(toErrorBody(refusal, localeOf(request)));
+    const locale = localeOf(request);
+    const body = toErrorBody(refusal, locale);
+    response
+      .status(statuses[refusal.code] ?? 422)
+      .send(response.locals.isWebPage ? errorPage(body, locale) : body);
   };
 }
 

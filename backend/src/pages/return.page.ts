@@ -9,6 +9,7 @@ export function returnPage(appLink: string, locale: Locale): string {
   return layout({
     locale,
     title: translate(locale, 'pages.returnTitle'),
+    offersLanguages: false,
     head: `<meta http-equiv="refresh" content="0; url=${link}">`,
     body: `<p>${translate(locale, 'pages.returnBody')}</p>
 <a class="button" href="${link}">${translate(locale, 'pages.returnLink')}</a>`,

@@ -1,21 +1,15 @@
 import type { Dashboard } from '@yedina/contract/dashboard';
-import { and, count, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { openProjectStatuses } from '@yedina/contract/project-moves';
+import { and, count, eq, inArray, ne } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { orders } from '../db/order.schema';
 import { payouts } from '../db/payout.schema';
 import { products } from '../db/product.schema';
+import { projects } from '../db/project.schema';
 import { refunds } from '../db/refund.schema';
+import { countOf, sumOf } from './aggregates';
 import { orderQueues } from './full-order.repository';
 import { onlyRow } from './rows';
-
-function countWhere(filter: SQL | undefined): SQL<number> {
-  return sql`count(*) filter (where ${filter})`.mapWith(Number);
-}
-
-function sumWhere(amount: PgColumn, filter: SQL | undefined): SQL<number> {
-  return sql`coalesce(sum(${amount}) filter (where ${filter}), 0)`.mapWith(Number);
-}
 
 const isUnderWay = inArray(orders.status, ['paid', 'accepted', 'shipped']);
 const stands = inArray(orders.status, ['paid', 'accepted', 'shipped', 'delivered']);
@@ -29,19 +23,20 @@ export async function getShopFigures(
     .select({
       productCount: database.$count(products, eq(products.shopId, shopId)),
       tasks: {
-        ordersToAnswer: countWhere(eq(orders.status, 'paid')),
-        ordersToShip: countWhere(eq(orders.status, 'accepted')),
-        transfersToConfirm: countWhere(orderQueues.transfers),
+        ordersToAnswer: countOf(eq(orders.status, 'paid')),
+        ordersToShip: countOf(eq(orders.status, 'accepted')),
+        transfersToConfirm: countOf(orderQueues.transfers),
         refundsToSend: count(refunds.id),
+        openProjects: database.$count(
+          projects,
+          and(eq(projects.shopId, shopId), inArray(projects.status, openProjectStatuses)),
+        ),
       },
       earnings: {
-        heldMillimes: sumWhere(
-          orders.totalMillimes,
-          and(isUnderWay, ne(orders.method, 'transfer')),
-        ),
-        pendingMillimes: sumWhere(payouts.amountMillimes, eq(payouts.status, 'pending')),
-        sentMillimes: sumWhere(payouts.amountMillimes, eq(payouts.status, 'sent')),
-        directMillimes: sumWhere(orders.totalMillimes, and(stands, eq(orders.method, 'transfer'))),
+        heldMillimes: sumOf(orders.totalMillimes, and(isUnderWay, ne(orders.method, 'transfer'))),
+        pendingMillimes: sumOf(payouts.amountMillimes, eq(payouts.status, 'pending')),
+        sentMillimes: sumOf(payouts.amountMillimes, eq(payouts.status, 'sent')),
+        directMillimes: sumOf(orders.totalMillimes, and(stands, eq(orders.method, 'transfer'))),
       },
     })
     .from(orders)

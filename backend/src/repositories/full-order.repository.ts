@@ -1,7 +1,8 @@
 import type { OrderQuery } from '@yedina/contract/order';
 import type { Page, PageQuery } from '@yedina/contract/page';
-import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
+import { notes, type NoteRow } from '../db/note.schema';
 import {
   orderEvents,
   orderItems,
@@ -11,7 +12,7 @@ import {
 } from '../db/order.schema';
 import { refunds, type RefundRow } from '../db/refund.schema';
 import type { ReviewRow } from '../db/review.schema';
-import type { OrderWithSeller } from './order.repository';
+import { sidesOf, type OrderWithSeller } from './order.repository';
 import { afterCursor, inOrder, newestFirst, oldestFirst, toPage, type Ordering } from './paging';
 import type { Account } from './user.repository';
 
@@ -19,6 +20,8 @@ import type { Account } from './user.repository';
 export interface FullOrder extends OrderWithSeller {
   items: (OrderItemRow & { product: { stock: number } | null })[];
   events: OrderEventRow[];
+  shopContact: string | null;
+  notes: NoteRow[];
   refunds: RefundRow[];
   reviews: ReviewRow[];
 }
@@ -50,10 +53,7 @@ export function listOwnOrders(
   user: Account,
   query: OrderQuery,
 ): Promise<Page<FullOrder>> {
-  const sides = {
-    bought: eq(orders.buyerId, user.id),
-    sold: user.shopId ? eq(orders.shopId, user.shopId) : sql`false`,
-  };
+  const sides = sidesOf(user);
   const filter = and(
     query.side ? sides[query.side] : or(sides.bought, sides.sold),
     query.status ? eq(orders.status, query.status) : undefined,
@@ -81,13 +81,18 @@ async function listOrders(
     orderBy: inOrder(ordering),
     limit: query.limit + 1,
     with: {
-      shop: { columns: { ownerId: true } },
+      shop: { columns: { ownerId: true, contact: true } },
       items: { orderBy: orderItems.position, with: { product: { columns: { stock: true } } } },
       events: { orderBy: orderEvents.id },
       refunds: { orderBy: refunds.createdAt },
+      notes: { orderBy: notes.id },
       reviews: true,
     },
   });
-  const fullOrders = rows.map(({ shop, ...order }) => ({ ...order, sellerId: shop.ownerId }));
+  const fullOrders = rows.map(({ shop, ...order }) => ({
+    ...order,
+    sellerId: shop.ownerId,
+    shopContact: shop.contact,
+  }));
   return toPage(fullOrders, query, (order) => order.createdAt);
 }

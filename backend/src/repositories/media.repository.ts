@@ -1,6 +1,8 @@
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, notExists, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { photos, type PhotoRow, type PhotoUse } from '../db/media.schema';
+import { orderItems } from '../db/order.schema';
+import { products } from '../db/product.schema';
 import { onlyRow } from './rows';
 
 export async function insertPhoto(
@@ -24,7 +26,7 @@ export async function markPhotosUsed(
 ): Promise<number> {
   const { rowCount } = await database
     .update(photos)
-    .set({ usedFor })
+    .set({ usedFor, unusedSince: null })
     .where(
       and(
         inArray(photos.key, keys),
@@ -33,4 +35,47 @@ export async function markPhotosUsed(
       ),
     );
   return rowCount ?? 0;
+}
+
+/** Takes photos back from the public, unless a product or an order of this shop still shows them. */
+export async function releasePhotos(
+  database: Queryable,
+  shopId: string,
+  keys: string[],
+  now: Date,
+): Promise<void> {
+  if (keys.length === 0) return;
+  const showingIt = database
+    .select({ id: products.id })
+    .from(products)
+    .leftJoin(orderItems, eq(orderItems.productId, products.id))
+    .where(
+      and(
+        eq(products.shopId, shopId),
+        or(sql`${photos.key} = any(${products.photoKeys})`, eq(orderItems.photoKey, photos.key)),
+      ),
+    );
+  await database
+    .update(photos)
+    .set({ usedFor: null, unusedSince: now })
+    .where(and(inArray(photos.key, keys), notExists(showingIt)));
+}
+
+export function findPhotosUnusedSince(
+  database: Queryable,
+  cutoff: Date,
+  ownerId?: string,
+): Promise<{ id: string }[]> {
+  return database
+    .select({ id: photos.key })
+    .from(photos)
+    .where(and(lte(photos.unusedSince, cutoff), ownerId ? eq(photos.ownerId, ownerId) : undefined));
+}
+
+/** False if it was attached in the meantime. */
+export async function deletePhotoIfUnused(database: Queryable, key: string): Promise<boolean> {
+  const { rowCount } = await database
+    .delete(photos)
+    .where(and(eq(photos.key, key), isNull(photos.usedFor)));
+  return rowCount === 1;
 }

@@ -1,4 +1,18 @@
-import { and, eq, getTableColumns, isNull, lte, type SQL } from 'drizzle-orm';
+import type { OrderSide } from '@yedina/contract/order';
+import type { OrderStatus } from '@yedina/contract/order-moves';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  lte,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
 import {
   orderEvents,
@@ -7,13 +21,24 @@ import {
   type OrderItemRow,
   type OrderRow,
 } from '../db/order.schema';
+import { qrCharges } from '../db/qr-charge.schema';
 import { shops } from '../db/shop.schema';
+import type { Account } from './user.repository';
 
 export type OrderWithSeller = OrderRow & { sellerId: string };
 export type NewOrder = typeof orders.$inferInsert;
 
 const orderWithSellerColumns = { ...getTableColumns(orders), sellerId: shops.ownerId };
 const isUnpaid = eq(orders.status, 'awaiting_payment');
+
+export function sidesOf({ id, shopId }: Account): Record<OrderSide, SQL | undefined> {
+  // Someone who scanned a code and did not get it has bought nothing from the seller.
+  const isMoreThanAScan = or(ne(orders.method, 'qr'), isNotNull(orders.paidAt));
+  return {
+    bought: eq(orders.buyerId, id),
+    sold: shopId ? and(eq(orders.shopId, shopId), isMoreThanAScan) : sql`false`,
+  };
+}
 
 /** For each time rule, the orders whose clock started at or before a cutoff. */
 const overdueFilters = {
@@ -31,6 +56,13 @@ const overdueFilters = {
       isNull(orders.problemReportedAt),
       lte(orders.shippedAt, cutoff),
     ),
+  qrCharge: (cutoff: Date): SQL | undefined => {
+    const hasEnded = or(ne(qrCharges.status, 'open'), lte(qrCharges.expiresAt, cutoff));
+    return and(
+      isUnpaid,
+      sql`exists (select from ${qrCharges} where ${qrCharges.id} = ${orders.qrChargeId} and ${hasEnded})`,
+    );
+  },
 };
 export type TimeRule = keyof typeof overdueFilters;
 
@@ -89,11 +121,31 @@ export async function lockOrder(
   return order;
 }
 
-export function lockUnpaidOrdersOfShop(
+export function lockOrdersOfShop(
   transaction: Transaction,
   shopId: string,
+  statuses: OrderStatus[],
 ): Promise<OrderWithSeller[]> {
-  return lockOrders(transaction, and(eq(orders.shopId, shopId), isUnpaid));
+  return lockOrders(transaction, and(eq(orders.shopId, shopId), inArray(orders.status, statuses)));
+}
+
+export function lockUnpaidOrdersOfBuyer(
+  transaction: Transaction,
+  buyerId: string,
+): Promise<OrderWithSeller[]> {
+  return lockOrders(transaction, and(eq(orders.buyerId, buyerId), isUnpaid));
+}
+
+export async function findUnpaidQrOrder(
+  database: Queryable,
+  chargeId: string,
+  buyerId: string,
+): Promise<OrderRow | undefined> {
+  const [order] = await database
+    .select()
+    .from(orders)
+    .where(and(eq(orders.qrChargeId, chargeId), eq(orders.buyerId, buyerId), isUnpaid));
+  return order;
 }
 
 export function findOverdueOrders(

@@ -7,8 +7,8 @@ import { shops, type ShopRow } from '../db/shop.schema';
 import { afterCursor, inOrder, newestFirst, oldestFirst, toPage, type Ordering } from './paging';
 
 export type FullPayout = PayoutRow & {
-  order: Pick<OrderRow, 'reference' | 'buyerId'>;
-  shop: Pick<ShopRow, 'ownerId' | 'name' | 'iban' | 'status'>;
+  order: Pick<OrderRow, 'reference' | 'buyerId' | 'shopName'>;
+  shop: Pick<ShopRow, 'ownerId' | 'iban' | 'status'>;
 };
 
 export const isPendingPayout = eq(payouts.status, 'pending');
@@ -59,8 +59,8 @@ async function listPayouts(
   const rows = await database
     .select({
       ...getTableColumns(payouts),
-      order: { reference: orders.reference, buyerId: orders.buyerId },
-      shop: { ownerId: shops.ownerId, name: shops.name, iban: shops.iban, status: shops.status },
+      order: { reference: orders.reference, buyerId: orders.buyerId, shopName: orders.shopName },
+      shop: { ownerId: shops.ownerId, iban: shops.iban, status: shops.status },
     })
     .from(payouts)
     .innerJoin(orders, eq(orders.id, payouts.orderId))

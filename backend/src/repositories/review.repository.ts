@@ -7,7 +7,7 @@ import { shops } from '../db/shop.schema';
 import { users } from '../db/user.schema';
 import { afterCursor, inOrder, newestFirst, oldestFirst, toPage, type Ordering } from './paging';
 
-export type ReviewWithAuthor = ReviewRow & { authorName: string };
+export type ReviewWithAuthor = ReviewRow & { authorName: string | null };
 
 export const isReported = eq(reviews.reported, true);
 const isVisible = eq(reviews.isHidden, false);
@@ -101,7 +101,7 @@ async function listReviews(
   const rows = await database
     .select({ ...getTableColumns(reviews), authorName: users.name })
     .from(reviews)
-    .innerJoin(users, eq(users.id, reviews.authorId))
+    .leftJoin(users, eq(users.id, reviews.authorId))
     .where(and(filter, afterCursor(ordering, query)))
     .orderBy(...inOrder(ordering))
     .limit(query.limit + 1);

@@ -45,6 +45,14 @@ export function holdShops(transaction: Transaction, shopIds: string[]): Promise<
     .for('share');
 }
 
+export async function holdShop(
+  transaction: Transaction,
+  shopId: string,
+): Promise<ShopRow | undefined> {
+  const [shop] = await holdShops(transaction, [shopId]);
+  return shop;
+}
+
 export async function updateShop(
   database: Queryable,
   shopId: string,

@@ -10,14 +10,14 @@ export async function insertSignInAttempt(
   await database.insert(attempts).values(attempt);
 }
 
-/** False if no live attempt waits for a code under this state. */
+/** Gives nothing if no live attempt waits for a code under this state. */
 export async function saveAuthorizationCode(
   database: Queryable,
   { provider, state }: { provider: Provider; state: string },
   answer: Pick<SignInAttemptRow, 'authorizationCode' | 'ticketHash'>,
   now: Date,
-): Promise<boolean> {
-  const { rowCount } = await database
+): Promise<SignInAttemptRow | undefined> {
+  const [attempt] = await database
     .update(attempts)
     .set(answer)
     .where(
@@ -27,8 +27,9 @@ export async function saveAuthorizationCode(
         isNull(attempts.authorizationCode),
         gt(attempts.expiresAt, now),
       ),
-    );
-  return rowCount === 1;
+    )
+    .returning();
+  return attempt;
 }
 
 export async function spendTicket(

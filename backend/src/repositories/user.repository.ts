@@ -1,6 +1,8 @@
 import type { Provider } from '@yedina/contract/auth';
 import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { certificates } from '../db/certificate.schema';
 import type { Queryable, Transaction } from '../db/database';
+import { projects } from '../db/project.schema';
 import { shops } from '../db/shop.schema';
 import { users, type UserRow } from '../db/user.schema';
 import { onlyRow } from './rows';
@@ -28,6 +30,33 @@ export async function lockAccount(transaction: Transaction, userId: string): Pro
     .for('no key update');
   // Read after the wait, so that a shop opened meanwhile is seen.
   return getAccount(transaction, userId);
+}
+
+export async function findAccountByIdentity(
+  database: Queryable,
+  provider: Provider,
+  subject: string,
+): Promise<Account | undefined> {
+  const [user] = await database
+    .select()
+    .from(users)
+    .where(and(eq(users.provider, provider), eq(users.subject, subject)));
+  return user && getAccount(database, user.id);
+}
+
+export async function hasBusinessRecords(database: Queryable, userId: string): Promise<boolean> {
+  const records = await database
+    .select({ id: projects.id })
+    .from(projects)
+    .where(eq(projects.buyerId, userId))
+    .unionAll(
+      database
+        .select({ id: certificates.id })
+        .from(certificates)
+        .where(eq(certificates.businessId, userId)),
+    )
+    .limit(1);
+  return records.length > 0;
 }
 
 export function findUsersByEmailOrId(database: Queryable, emailOrId: string): Promise<UserRow[]> {

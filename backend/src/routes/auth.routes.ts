@@ -24,7 +24,7 @@ import { localeOf } from './request';
 const callbackSchema = z.object({
   provider: providerSchema,
   state: textSchema(1, 200),
-  code: textSchema(1, 4000),
+  code: textSchema(1, 4000).optional(),
 });
 
 export function addAuthRoutes(router: Router, dependencies: Dependencies): void {
@@ -37,7 +37,10 @@ export function addAuthRoutes(router: Router, dependencies: Dependencies): void 
   // Whatever went wrong at the provider, the user goes back to the app, which explains.
   router.get('/auth/callback/:provider', async (request, response) => {
     const answer = callbackSchema.safeParse({ ...request.query, ...request.params });
-    const ticket = answer.success ? await issueTicket(dependencies, answer.data) : null;
+    const { ticket, returnUrl } =
+      (answer.data && (await issueTicket(dependencies, answer.data))) ?? {};
+    if (returnUrl)
+      return response.redirect(303, ticket ? `${returnUrl}&ticket=${ticket}` : returnUrl);
     const link = ticket ? `${appLinks.signInReturn}?ticket=${ticket}` : appLinks.signInReturn;
     response.send(returnPage(link, localeOf(request)));
   });

@@ -1,3 +1,4 @@
+import type { Locale } from '@yedina/contract/locale';
 import type { Queue } from '@yedina/contract/moderation';
 import { referenceQuerySchema } from '@yedina/contract/order';
 import type { Page, PageQuery } from '@yedina/contract/page';
@@ -20,7 +21,7 @@ import { toProduct } from '../views/product.view';
 import { toRefund } from '../views/refund.view';
 import { toReview } from '../views/review.view';
 import { toPrivateShop } from '../views/shop.view';
-import { pageQueryOf } from './request';
+import { localeOf, pageQueryOf } from './request';
 
 export function addModerationRoutes(router: Router, dependencies: Dependencies): void {
   const { database, clock } = dependencies;
@@ -43,12 +44,12 @@ function addQueueRoutes(router: Router, { database, clock }: Dependencies): void
   function addQueue<Row>(
     queue: Queue,
     list: (query: PageQuery) => Promise<Page<Row>>,
-    toItem: (row: Row, moderator: Account, now: Date) => unknown,
+    toItem: (row: Row, moderator: Account, locale: Locale) => unknown,
   ): void {
     router.get(`/moderation/${queue}`, async (request, response) => {
       const moderator = userWithRole(request, 'moderator');
       const page = await list(pageQueryOf(request));
-      response.json(mapPage(page, (row) => toItem(row, moderator, clock.now())));
+      response.json(mapPage(page, (row) => toItem(row, moderator, localeOf(request))));
     });
   }
 
@@ -56,10 +57,18 @@ function addQueueRoutes(router: Router, { database, clock }: Dependencies): void
     addQueue(queue, (query) => listShopQueue(database, queue, query), toPrivateShop);
   }
   for (const queue of ['transfers', 'problems'] as const) {
-    addQueue(queue, (query) => listOrderQueue(database, queue, query), toOrder);
+    addQueue(
+      queue,
+      (query) => listOrderQueue(database, queue, query),
+      (order, moderator) => toOrder(order, moderator, clock.now()),
+    );
   }
   addQueue('payouts', (query) => listPayoutQueue(database, query), toPayout);
   addQueue('refunds', (query) => listRefundQueue(database, query), toRefund);
-  addQueue('reviews', (query) => listReportedReviews(database, query), toReview);
+  addQueue(
+    'reviews',
+    (query) => listReportedReviews(database, query),
+    (review, _moderator, locale) => toReview(review, locale),
+  );
   addQueue('hidden-products', (query) => listHiddenProducts(database, query), toProduct);
 }

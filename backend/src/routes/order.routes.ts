@@ -1,4 +1,5 @@
 import { checkoutSchema } from '@yedina/contract/checkout';
+import { newNoteSchema } from '@yedina/contract/note';
 import { explanationSchema, orderQuerySchema } from '@yedina/contract/order';
 import type { OrderAction } from '@yedina/contract/order-moves';
 import { shipmentSchema } from '@yedina/contract/shipment';
@@ -17,6 +18,7 @@ import {
   reportProblem,
   shipOrder,
 } from '../services/fulfilment.service';
+import { writeOrderNote } from '../services/note.service';
 import type { OrderStep } from '../services/order-event.service';
 import { actOnOrder, readOrder } from '../services/order.service';
 import { confirmTransfer, recordLateTransfer } from '../services/settlement.service';
@@ -48,6 +50,12 @@ export function addOrderRoutes(router: Router, dependencies: Dependencies): void
 
   router.get('/orders/:id', async (request, response) => {
     response.json(await readOrder(dependencies, signedInUser(request), idOf(request)));
+  });
+
+  router.post('/orders/:id/notes', async (request, response) => {
+    const creator = asCreator(request, signedInUser(request));
+    const note = parseInput(newNoteSchema, request.body);
+    response.status(201).json(await writeOrderNote(dependencies, creator, idOf(request), note));
   });
   addActionRoutes(router, dependencies);
 }

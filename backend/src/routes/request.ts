@@ -8,8 +8,9 @@ import { found } from '../errors/refusal';
 import type { Account } from '../repositories/user.repository';
 import type { Creator } from '../services/idempotency.service';
 
+/** `?lang=` is how the links on a web page override the browser's own choice. */
 export function localeOf(request: Request): Locale {
-  const preferred = request.acceptsLanguages(...locales);
+  const preferred = request.query.lang ?? request.acceptsLanguages(...locales);
   return locales.find((locale) => locale === preferred) ?? defaultLocale;
 }
 

@@ -7,7 +7,7 @@ import { listProductReviews } from '../repositories/review.repository';
 import { editReview, moderateReview, reportReview, writeReview } from '../services/review.service';
 import { mapPage } from '../views/page.view';
 import { toReview } from '../views/review.view';
-import { asCreator, idOf, pageQueryOf } from './request';
+import { asCreator, idOf, localeOf, pageQueryOf } from './request';
 
 export function addReviewRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/products/:id/reviews', async (request, response) => {
@@ -16,30 +16,33 @@ export function addReviewRoutes(router: Router, dependencies: Dependencies): voi
       idOf(request),
       pageQueryOf(request),
     );
-    response.json(mapPage(page, toReview));
+    response.json(mapPage(page, (review) => toReview(review, localeOf(request))));
   });
 
   router.post('/orders/:id/reviews', async (request, response) => {
     const creator = asCreator(request, signedInUser(request));
     const written = parseInput(newReviewSchema, request.body);
-    response.status(201).json(await writeReview(dependencies, creator, idOf(request), written));
+    const review = await writeReview(dependencies, creator, idOf(request), written);
+    response.status(201).json(toReview(review, localeOf(request)));
   });
 
   router.patch('/reviews/:id', async (request, response) => {
     const author = signedInUser(request);
     const changes = parseInput(reviewChangesSchema, request.body);
-    response.json(await editReview(dependencies, author, idOf(request), changes));
+    const review = await editReview(dependencies, author, idOf(request), changes);
+    response.json(toReview(review, localeOf(request)));
   });
 
   router.post('/reviews/:id/report', async (request, response) => {
     signedInUser(request);
-    response.json(await reportReview(dependencies, idOf(request)));
+    response.json(toReview(await reportReview(dependencies, idOf(request)), localeOf(request)));
   });
 
   for (const verdict of ['keep', 'hide'] as const) {
     router.post(`/reviews/:id/${verdict}`, async (request, response) => {
       const moderator = userWithRole(request, 'moderator');
-      response.json(await moderateReview(dependencies, moderator, idOf(request), verdict));
+      const review = await moderateReview(dependencies, moderator, idOf(request), verdict);
+      response.json(toReview(review, localeOf(request)));
     });
   }
 }

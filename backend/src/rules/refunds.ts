@@ -1,4 +1,4 @@
-import type { Party } from '@yedina/contract/order-moves';
+import type { Party } from '@yedina/contract/moves';
 import type { Refund } from '@yedina/contract/refund';
 import type { RefundRow } from '../db/refund.schema';
 import type { RefusalCode } from '../locales/refusals';
@@ -10,12 +10,18 @@ export function mayPayRefund(refund: RefundRow, party: Party): boolean {
   return party === 'moderator' || (party === 'seller' && refund.owedBy === 'shop');
 }
 
+/** A moderator can take down a missing account, from a buyer who has left, but never change one. */
+function mayGiveIban(refund: RefundRow, party: Party): boolean {
+  return party === 'buyer' || (party === 'moderator' && refund.owedBy === 'shop' && !refund.iban);
+}
+
 export function obstacleToRefundAction(
   refund: RefundRow,
   action: RefundAction,
   party: Party,
 ): RefusalCode | null {
-  const isTheirsToDo = action === 'give-iban' ? party === 'buyer' : mayPayRefund(refund, party);
+  const isTheirsToDo =
+    action === 'give-iban' ? mayGiveIban(refund, party) : mayPayRefund(refund, party);
   if (!isTheirsToDo) return 'not_allowed';
   if (refund.status === 'sent') return 'already_sent';
   if (!refund.isByHand) return 'refund_is_automatic';

@@ -1,9 +1,5 @@
 import type { Account } from '../repositories/user.repository';
 
-export function canChangeRole(account: Account): boolean {
-  return account.role !== 'moderator' && account.shopId === null;
-}
-
 /** Whether a user may see what a shop keeps from the public. */
 export function isInsider(viewer: Account | null, shop: { ownerId: string }): boolean {
   return viewer?.id === shop.ownerId || viewer?.role === 'moderator';

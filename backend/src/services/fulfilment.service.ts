@@ -38,7 +38,7 @@ export async function rejectOrder(step: OrderStep): Promise<void> {
   await undoSale(step, 'rejected');
 }
 
-type Cancellation = Extract<OrderEventKind, 'cancelled' | 'lapsed' | 'shop_closed'>;
+type Cancellation = Extract<OrderEventKind, 'cancelled' | 'lapsed' | 'code_spent' | 'shop_closed'>;
 
 export async function cancelOrder(step: OrderStep, kind: Cancellation): Promise<void> {
   const { order } = step;

@@ -1,9 +1,18 @@
 import { photoWidths, type UploadedPhoto } from '@yedina/contract/media';
-import type { Transaction } from '../db/database';
-import type { PhotoUse } from '../db/media.schema';
+import type { Queryable, Transaction } from '../db/database';
+import type { PhotoRow, PhotoUse } from '../db/media.schema';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
-import { findPhoto, insertPhoto, markPhotosUsed } from '../repositories/media.repository';
+import { sweepEach } from '../lib/sweep';
+import { daysBefore } from '../lib/time';
+import {
+  deletePhotoIfUnused,
+  findPhoto,
+  findPhotosUnusedSince,
+  insertPhoto,
+  markPhotosUsed,
+} from '../repositories/media.repository';
+import { isOnProjectOf } from '../repositories/project.repository';
 import { updateUser, type Account } from '../repositories/user.repository';
 import { createOnce, type Creator } from './idempotency.service';
 import { makeRenditions } from './photo-processing.service';
@@ -17,7 +26,7 @@ export async function uploadPhoto(
   const key = await createOnce(dependencies, creator, 'upload-photo', async (transaction) => {
     const photo = await insertPhoto(transaction, {
       ownerId: creator.user.id,
-      createdAt: dependencies.clock.now(),
+      unusedSince: dependencies.clock.now(),
     });
     await dependencies.mediaStorage.save(photo.key, renditions);
     return photo.key;
@@ -26,7 +35,7 @@ export async function uploadPhoto(
 }
 
 export async function saveProfilePhoto(
-  { database, clock, mediaStorage }: Dependencies,
+  { database, mediaStorage }: Dependencies,
   ownerId: string,
   original: Buffer,
 ): Promise<void> {
@@ -35,7 +44,6 @@ export async function saveProfilePhoto(
     const { key } = await insertPhoto(transaction, {
       ownerId,
       usedFor: 'profile',
-      createdAt: clock.now(),
     });
     await mediaStorage.save(key, renditions);
     await updateUser(transaction, ownerId, { photoKey: key });
@@ -62,8 +70,40 @@ export async function readPhoto(
 ): Promise<{ bytes: Buffer; isPublic: boolean }> {
   const photo = found(await findPhoto(database, key));
   const isPublic = photo.usedFor === 'product';
-  if (!isPublic && photo.ownerId !== viewer?.id) throw new Refusal('not_found');
+  if (!isPublic && !(viewer && (await maySeePrivate(database, viewer, photo))))
+    throw new Refusal('not_found');
 
   const width = Object.values(photoWidths).find((kept) => kept >= wantedWidth) ?? photoWidths.full;
   return { bytes: await mediaStorage.read(key, width), isPublic };
+}
+
+async function maySeePrivate(
+  database: Queryable,
+  viewer: Account,
+  photo: PhotoRow,
+): Promise<boolean> {
+  if (photo.ownerId === viewer.id) return true;
+  if (photo.usedFor !== 'project') return false;
+  return viewer.role === 'moderator' || isOnProjectOf(database, viewer.id, photo.key);
+}
+
+/** Long enough for a draft whose upload was cut short to be finished. */
+const unusedPhotoDays = 7;
+
+/** Everyone's, or one user's. */
+export async function removeUnusedPhotos(
+  { database, clock, logger, mediaStorage }: Dependencies,
+  ownerId?: string,
+): Promise<void> {
+  const unused = await findPhotosUnusedSince(
+    database,
+    daysBefore(clock.now(), unusedPhotoDays),
+    ownerId,
+  );
+  await sweepEach(logger, unused, ({ id: key }) =>
+    // If the files cannot be removed, the row comes back and the next sweep tries again.
+    database.transaction(async (transaction) => {
+      if (await deletePhotoIfUnused(transaction, key)) await mediaStorage.remove(key);
+    }),
+  );
 }

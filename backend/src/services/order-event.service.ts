@@ -9,6 +9,7 @@ import {
   updateOrder,
   type OrderWithSeller,
 } from '../repositories/order.repository';
+import { followOrderInProject } from './project-event.service';
 
 /** One thing happening to one order, which the transaction has locked: who, when and why. */
 export interface OrderStep {
@@ -36,6 +37,7 @@ const notices: Record<OrderEventKind, { buyer: NoticeKind; seller: NoticeKind }>
   cancelled: { buyer: 'order_cancelled', seller: 'order_cancelled' },
   out_of_stock: { buyer: 'order_out_of_stock', seller: 'order_out_of_stock' },
   lapsed: { buyer: 'order_lapsed', seller: 'order_lapsed' },
+  code_spent: { buyer: 'order_cancelled', seller: 'order_cancelled' },
   shop_closed: { buyer: 'order_cancelled', seller: 'order_cancelled' },
   late_transfer: { buyer: 'late_transfer', seller: 'late_transfer' },
   problem_reported: { buyer: 'problem_reported', seller: 'problem_reported' },
@@ -49,7 +51,9 @@ export async function changeOrder(
   changes: Partial<OrderRow>,
 ): Promise<void> {
   await updateOrder(step.transaction, step.order.id, { ...changes, updatedAt: step.now });
-  await recordEvent({ ...step, order: { ...step.order, ...changes } }, kind);
+  const after = { ...step, order: { ...step.order, ...changes } };
+  await recordEvent(after, kind);
+  await followOrderInProject(after, kind);
 }
 
 export async function recordEvent(step: OrderStep, kind: OrderEventKind): Promise<void> {
@@ -64,13 +68,10 @@ export async function recordEvent(step: OrderStep, kind: OrderEventKind): Promis
     createdAt: now,
   });
 
-  const readers = [{ userId: order.buyerId, kind: notices[kind].buyer }];
-  if (concernsSeller(order, kind))
-    readers.push({ userId: order.sellerId, kind: notices[kind].seller });
   await insertInboxItems(
     transaction,
     // People keep a trace of what they did themselves, without being alerted to it.
-    readers.map((reader) => ({
+    readersOf(order, kind).map((reader) => ({
       ...aboutOrder(order, order.totalMillimes, now),
       ...reader,
       isRead: reader.userId === userId,
@@ -78,9 +79,19 @@ export async function recordEvent(step: OrderStep, kind: OrderEventKind): Promis
   );
 }
 
-/** A card payment that never happens asks nothing of the seller. */
-function concernsSeller(order: OrderRow, kind: OrderEventKind): boolean {
-  return order.method === 'transfer' || order.paidAt !== null || kind === 'out_of_stock';
+function readersOf(
+  order: OrderWithSeller,
+  kind: OrderEventKind,
+): { userId: string; kind: NoticeKind }[] {
+  const buyer = { userId: order.buyerId, kind: notices[kind].buyer };
+  const seller = { userId: order.sellerId, kind: notices[kind].seller };
+  // A sale in person is over in one step, and there is nothing left to accept.
+  if (order.method === 'qr')
+    return kind === 'paid' ? [buyer, { ...seller, kind: 'order_paid' }] : [];
+  // A card payment that never happens asks nothing of the seller.
+  const concernsSeller =
+    order.method === 'transfer' || order.paidAt !== null || kind === 'out_of_stock';
+  return concernsSeller ? [buyer, seller] : [buyer];
 }
 
 export function aboutOrder(

@@ -22,6 +22,8 @@ interface Purchase {
   shippingMillimes: number;
   method: PaymentMethod;
   address: Address | null;
+  projectId?: string;
+  qrChargeId?: string;
 }
 
 /** Every order starts here. It keeps its own copy of all that could change later. */
@@ -38,6 +40,7 @@ export async function placeOrder(
   const row = await insertWithFreeReference(transaction, {
     ...terms,
     buyerId: buyer.id,
+    isForBusiness: buyer.role === 'business',
     shopId: shop.id,
     shopName: shop.name,
     iban: terms.method === 'transfer' ? shop.iban : null,

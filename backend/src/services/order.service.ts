@@ -1,11 +1,12 @@
 import type { Order } from '@yedina/contract/order';
-import { needsExplanation, type OrderAction } from '@yedina/contract/order-moves';
+import { needsExplanation, orderMoves, type OrderAction } from '@yedina/contract/order-moves';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import { findFullOrder } from '../repositories/full-order.repository';
 import { lockOrder } from '../repositories/order.repository';
 import type { Account } from '../repositories/user.repository';
-import { partyOf, requireMove } from '../rules/orders';
+import { partyOf, requireMove } from '../rules/moves';
+import { factsOf } from '../rules/orders';
 import { toOrder } from '../views/order.view';
 import type { OrderStep } from './order-event.service';
 
@@ -34,7 +35,7 @@ export async function actOnOrder(
     const order = found(await lockOrder(transaction, orderId));
     const party = partyOf(order, user);
     const now = dependencies.clock.now();
-    requireMove(order, action, party, now);
+    requireMove(orderMoves, factsOf(order, now), action, party);
     if (!note && needsExplanation(action, party)) throw new Refusal('explanation_needed');
     await perform({ transaction, order, actor: party, userId: user.id, note, now });
   });

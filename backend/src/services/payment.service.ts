@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Locale } from '@yedina/contract/locale';
 import type { Order, PaymentPage } from '@yedina/contract/order';
+import { orderMoves } from '@yedina/contract/order-moves';
 import type { PaymentAttemptRow } from '../db/payment.schema';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
@@ -20,9 +21,11 @@ import {
   markAttemptPaid,
 } from '../repositories/payment.repository';
 import type { Account } from '../repositories/user.repository';
-import { partyOf, requireMove } from '../rules/orders';
+import { partyOf, requireMove } from '../rules/moves';
+import { factsOf } from '../rules/orders';
 import { systemStep } from './order-event.service';
 import { readOrder } from './order.service';
+import { requireOpenQrCharge } from './qr-charge.service';
 import { settleOrder } from './settlement.service';
 
 const linkMinutes = 30;
@@ -52,12 +55,15 @@ export async function startPayment(
 }
 
 async function requirePayableOrder(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   payer: Account,
   orderId: string,
 ): Promise<OrderWithSeller> {
-  const order = found(await findOrder(database, orderId));
-  requireMove(order, 'pay', partyOf(order, payer), clock.now());
+  const order = found(await findOrder(dependencies.database, orderId));
+  const party = partyOf(order, payer);
+  if (order.qrChargeId && party === 'buyer')
+    await requireOpenQrCharge(dependencies, order.qrChargeId);
+  requireMove(orderMoves, factsOf(order, dependencies.clock.now()), 'pay', party);
   return order;
 }
 
@@ -95,7 +101,7 @@ async function openAttempt(
   const opened =
     (await insertAttempt(database, { ...attempt, ...page })) ??
     (await findOpenAttempt(database, order.id));
-  if (!opened) throw new Refusal('order_moved_on');
+  if (!opened) throw new Refusal('wrong_status');
   return opened;
 }
 

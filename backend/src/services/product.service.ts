@@ -9,6 +9,7 @@ import type { Dependencies } from '../dependencies';
 import { parseInput } from '../errors/parse-input';
 import { found, Refusal } from '../errors/refusal';
 import { insertInboxItems } from '../repositories/inbox.repository';
+import { releasePhotos } from '../repositories/media.repository';
 import { insertDecision } from '../repositories/moderation.repository';
 import {
   findProduct,
@@ -81,6 +82,8 @@ export function changeProduct(
     const publishedAt = product.publishedAt ?? (isPublished ? clock.now() : null);
     await updateProduct(transaction, productId, { ...changes, publishedAt });
     await indexProduct(transaction, changed, product.shop);
+    const removedKeys = product.photoKeys.filter((key) => !changed.photoKeys.includes(key));
+    await releasePhotos(transaction, product.shopId, removedKeys, clock.now());
     return toProduct(changed);
   });
 }

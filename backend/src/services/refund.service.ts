@@ -11,7 +11,7 @@ import {
   type RefundWithOrder,
 } from '../repositories/refund.repository';
 import type { Account } from '../repositories/user.repository';
-import { partyOf } from '../rules/orders';
+import { partyOf } from '../rules/moves';
 import { obstacleToRefundAction, type RefundAction } from '../rules/refunds';
 import { toRefund } from '../views/refund.view';
 import { aboutOrder, type OrderStep } from './order-event.service';

@@ -1,4 +1,4 @@
-import type { NewReview, Review, ReviewChanges } from '@yedina/contract/review';
+import type { NewReview, ReviewChanges } from '@yedina/contract/review';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import { findFullOrder, type FullOrder } from '../repositories/full-order.repository';
@@ -10,11 +10,11 @@ import {
   insertReview,
   lockReview,
   updateReview,
+  type ReviewWithAuthor,
 } from '../repositories/review.repository';
 import type { Account } from '../repositories/user.repository';
-import { partyOf } from '../rules/orders';
+import { partyOf } from '../rules/moves';
 import { isStillEditable } from '../rules/reviews';
-import { toReview } from '../views/review.view';
 import { createOnce, type Creator } from './idempotency.service';
 import { aboutOrder } from './order-event.service';
 
@@ -23,7 +23,7 @@ export async function writeReview(
   creator: Creator,
   orderId: string,
   written: NewReview,
-): Promise<Review> {
+): Promise<ReviewWithAuthor> {
   const reviewId = await createOnce(dependencies, creator, 'write-review', async (transaction) => {
     const order = found(await findFullOrder(transaction, orderId));
     const { title } = requireReviewableLine(order, creator.user, written.productId);
@@ -48,7 +48,7 @@ export async function writeReview(
     ]);
     return review.id;
   });
-  return toReview(found(await findReview(dependencies.database, reviewId)));
+  return found(await findReview(dependencies.database, reviewId));
 }
 
 function requireReviewableLine(
@@ -68,7 +68,7 @@ export function editReview(
   author: Account,
   reviewId: string,
   changes: ReviewChanges,
-): Promise<Review> {
+): Promise<ReviewWithAuthor> {
   return database.transaction(async (transaction) => {
     const review = found(await lockReview(transaction, reviewId));
     if (review.authorId !== author.id) throw new Refusal('not_found');
@@ -77,17 +77,20 @@ export function editReview(
     const { stars = review.stars, text = review.text } = changes;
     await updateReview(transaction, reviewId, { stars, text });
     await addToRatings(transaction, review, { stars: stars - review.stars, count: 0 });
-    return toReview({ ...review, stars, text });
+    return { ...review, stars, text };
   });
 }
 
 /** The review stays visible until a moderator has read it. */
-export function reportReview({ database }: Dependencies, reviewId: string): Promise<Review> {
+export function reportReview(
+  { database }: Dependencies,
+  reviewId: string,
+): Promise<ReviewWithAuthor> {
   return database.transaction(async (transaction) => {
     const review = found(await lockReview(transaction, reviewId));
     if (review.isHidden) throw new Refusal('not_found');
     await updateReview(transaction, reviewId, { reported: true });
-    return toReview({ ...review, reported: true });
+    return { ...review, reported: true };
   });
 }
 
@@ -96,7 +99,7 @@ export function moderateReview(
   moderator: Account,
   reviewId: string,
   verdict: 'keep' | 'hide',
-): Promise<Review> {
+): Promise<ReviewWithAuthor> {
   return database.transaction(async (transaction) => {
     const review = found(await lockReview(transaction, reviewId));
     if (review.authorId === moderator.id) throw new Refusal('not_allowed');
@@ -111,6 +114,6 @@ export function moderateReview(
       subjectId: reviewId,
       createdAt: clock.now(),
     });
-    return toReview({ ...review, reported: false });
+    return { ...review, reported: false };
   });
 }

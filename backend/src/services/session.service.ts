@@ -8,21 +8,19 @@ import {
   insertSession,
 } from '../repositories/session.repository';
 import { getAccount, updateUser, type Account } from '../repositories/user.repository';
-import { toUser } from '../views/user.view';
+import { describeUser } from './user.service';
 
 const sessionDays = 365;
 
-export async function openSession(
-  { database, clock, settings }: Dependencies,
-  userId: string,
-): Promise<Session> {
+export async function openSession(dependencies: Dependencies, userId: string): Promise<Session> {
+  const { database, clock } = dependencies;
   const token = randomSecret();
   await insertSession(database, {
     tokenHash: hashSecret(token),
     userId,
     expiresAt: daysAfter(clock.now(), sessionDays),
   });
-  return { token, user: toUser(await getAccount(database, userId), settings.publicUrl) };
+  return { token, user: await describeUser(dependencies, await getAccount(database, userId)) };
 }
 
 export function findSessionUser(

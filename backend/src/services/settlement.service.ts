@@ -1,6 +1,9 @@
 import type { RefundReason } from '@yedina/contract/refund';
 import type { OrderRow } from '../db/order.schema';
+import { takeQrCharge } from '../repositories/qr-charge.repository';
 import { lockStock, moveStock } from '../repositories/stock.repository';
+import { issueCertificate } from './certificate.service';
+import { deliverOrder } from './fulfilment.service';
 import { changeOrder, type OrderStep } from './order-event.service';
 import { oweRefund, type Payment } from './refund.service';
 
@@ -14,6 +17,11 @@ export async function settleOrder(step: OrderStep, payment: Payment): Promise<vo
   if (obstacle) return oweRefund(step, payment, obstacle);
 
   const received = receiptOf(payment, now);
+  if (order.qrChargeId && !(await takeQrCharge(transaction, order.qrChargeId, now))) {
+    await changeOrder(step, 'code_spent', { ...received, status: 'cancelled' });
+    return oweRefund(step, payment, 'paid_too_late');
+  }
+
   const lines = await lockStock(transaction, order.id);
   if (lines.some(({ stock, qty }) => stock < qty)) {
     await changeOrder(step, 'out_of_stock', { ...received, status: 'cancelled' });
@@ -22,6 +30,9 @@ export async function settleOrder(step: OrderStep, payment: Payment): Promise<vo
 
   await moveStock(transaction, order.id, 'out');
   await changeOrder(step, 'paid', { ...received, status: 'paid', paidAt: now });
+  if (order.isForBusiness) await issueCertificate(step);
+  // In person, the goods change hands with the money.
+  if (order.method === 'qr') await deliverOrder(step);
 }
 
 export function confirmTransfer(step: OrderStep): Promise<void> {
@@ -40,7 +51,7 @@ function transferFor(order: OrderRow): Payment {
 
 function obstacleToPayment(order: OrderRow, payment: Payment): RefundReason | null {
   if (order.paidAt) return 'paid_twice';
-  if (order.status !== 'awaiting_payment') return 'paid_after_cancellation';
+  if (order.status !== 'awaiting_payment') return 'paid_too_late';
   if (payment.amountMillimes !== order.totalMillimes) return 'wrong_amount';
   return null;
 }

@@ -7,13 +7,11 @@ import { found, Refusal } from '../errors/refusal';
 import type { NoticeKind } from '../locales/notices';
 import { insertInboxItems } from '../repositories/inbox.repository';
 import { insertDecision } from '../repositories/moderation.repository';
-import { lockUnpaidOrdersOfShop } from '../repositories/order.repository';
 import { lockShop, updateShop } from '../repositories/shop.repository';
 import type { Account } from '../repositories/user.repository';
 import { toPrivateShop } from '../views/shop.view';
-import { cancelOrder } from './fulfilment.service';
 import { indexShop } from './indexing.service';
-import { systemStep } from './order-event.service';
+import { stopSales } from './shop-closing.service';
 
 interface Ruling {
   kind: NewDecision['kind'] & NoticeKind;
@@ -73,7 +71,9 @@ export function suspending(reason: string): Judge {
 export function reinstating(): Judge {
   return (shop) => {
     if (shop.status !== 'suspended') throw new Refusal('shop_moved_on');
-    return { kind: 'shop_reinstated', changes: { status: 'verified', statusReason: null } };
+    // For a shop whose owner has left, this only releases the payouts.
+    const status = shop.deletedAt ? 'draft' : 'verified';
+    return { kind: 'shop_reinstated', changes: { status, statusReason: null } };
   };
 }
 
@@ -89,7 +89,8 @@ export function ruleOnShop(
     const { kind, changes, reason } = judge(before, createdAt);
     const shop = await updateShop(transaction, shopId, changes);
     await indexShop(transaction, shop, before);
-    if (kind === 'shop_suspended') await cancelUnpaidOrders(transaction, shopId, createdAt);
+    if (kind === 'shop_suspended')
+      await stopSales(transaction, shopId, ['awaiting_payment'], createdAt);
 
     await insertDecision(transaction, {
       moderatorId: moderator.id,
@@ -103,14 +104,4 @@ export function ruleOnShop(
     ]);
     return toPrivateShop(shop);
   });
-}
-
-async function cancelUnpaidOrders(
-  transaction: Transaction,
-  shopId: string,
-  now: Date,
-): Promise<void> {
-  for (const order of await lockUnpaidOrdersOfShop(transaction, shopId)) {
-    await cancelOrder(systemStep(transaction, order, now), 'shop_closed');
-  }
 }

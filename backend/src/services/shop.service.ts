@@ -8,6 +8,7 @@ import { getShopFigures } from '../repositories/dashboard.repository';
 import { findShop, insertShop, lockShop, updateShop } from '../repositories/shop.repository';
 import { lockAccount, type Account } from '../repositories/user.repository';
 import { isInsider } from '../rules/roles';
+import { ownShopIdOf } from '../rules/shops';
 import { toPrivateShop, toShop } from '../views/shop.view';
 import { createOnce, type Creator } from './idempotency.service';
 import { indexShop } from './indexing.service';
@@ -44,8 +45,7 @@ export async function readShop(
 }
 
 export async function requireOwnShop(database: Queryable, owner: Account): Promise<ShopRow> {
-  if (!owner.shopId) throw new Refusal('shop_needed');
-  return found(await findShop(database, owner.shopId));
+  return found(await findShop(database, ownShopIdOf(owner)));
 }
 
 export async function readDashboard(

@@ -9,7 +9,7 @@ import type {
 } from '@yedina/contract/auth';
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../errors/refusal';
-import type { IdentityProvider } from '../gateways/identity.gateway';
+import type { Identity, IdentityProvider } from '../gateways/identity.gateway';
 import { hashSecret, randomSecret } from '../lib/secrets';
 import { minutesAfter } from '../lib/time';
 import {
@@ -28,12 +28,14 @@ const attemptMinutes = 20;
 export async function startSignIn(
   dependencies: Dependencies,
   { provider, challenge }: SignInStart,
+  returnUrl?: string,
 ): Promise<SignInAttempt> {
   const identityProvider = requireProvider(dependencies, provider);
   const secrets = { state: randomSecret(), nonce: randomSecret(), codeVerifier: randomSecret() };
   await insertSignInAttempt(dependencies.database, {
     ...secrets,
     provider,
+    returnUrl,
     phoneChallenge: challenge,
     expiresAt: minutesAfter(dependencies.clock.now(), attemptMinutes),
   });
@@ -44,11 +46,15 @@ export async function startSignIn(
 /** Second step: the browser brings the provider's code, and takes a ticket back to the app. */
 export async function issueTicket(
   { database, clock }: Dependencies,
-  answer: { provider: Provider; state: string; code: string },
-): Promise<string | null> {
-  const ticket = randomSecret();
-  const saved = { authorizationCode: answer.code, ticketHash: hashSecret(ticket) };
-  return (await saveAuthorizationCode(database, answer, saved, clock.now())) ? ticket : null;
+  answer: { provider: Provider; state: string; code?: string },
+): Promise<{ ticket: string | null; returnUrl: string | null } | undefined> {
+  const ticket = answer.code ? randomSecret() : null;
+  const saved = {
+    authorizationCode: answer.code ?? null,
+    ticketHash: ticket && hashSecret(ticket),
+  };
+  const attempt = await saveAuthorizationCode(database, answer, saved, clock.now());
+  return attempt && { ticket, returnUrl: attempt.returnUrl };
 }
 
 /** Third step. Any app can catch the link, so a ticket is worthless without the verifier. */
@@ -67,19 +73,28 @@ export async function exchangeTicket(
   return { provider, idToken };
 }
 
-/** Last step: a verified ID token, whose nonce we issued and is unused, opens a session. */
-export async function signInWithIdToken(
+/** An ID token proves who someone is if it verifies, and its nonce is ours and unused. */
+export async function proveIdentity(
   dependencies: Dependencies,
-  { provider, idToken, preferences }: SocialSignIn,
-): Promise<Session> {
+  { provider, idToken }: ProviderToken,
+): Promise<Identity> {
   const now = dependencies.clock.now();
-  const identityProvider = requireProvider(dependencies, provider);
-  const identity = await identityProvider
+  const identity = await requireProvider(dependencies, provider)
     .verifyIdToken(idToken, now)
     .catch((error: unknown) => refuseSignIn(dependencies, error));
   const isFresh = await spendNonce(dependencies.database, { provider, nonce: identity.nonce }, now);
   if (!isFresh) throw new Refusal('sign_in_failed');
 
+  return identity;
+}
+
+/** Last step: the phone hands the ID token in, and gets a session. */
+export async function signInWithIdToken(
+  dependencies: Dependencies,
+  { provider, idToken, preferences }: SocialSignIn,
+): Promise<Session> {
+  const identity = await proveIdentity(dependencies, { provider, idToken });
+  const identityProvider = requireProvider(dependencies, provider);
   const userId = await enrolIdentity(dependencies, {
     provider,
     identityProvider,

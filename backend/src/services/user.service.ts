@@ -1,7 +1,7 @@
 import type { Provider } from '@yedina/contract/auth';
 import { defaultLocale } from '@yedina/contract/locale';
 import type { Preferences, User, UserChanges } from '@yedina/contract/user';
-import type { Database } from '../db/database';
+import type { Database, Queryable } from '../db/database';
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../errors/refusal';
 import { StartupFailure } from '../errors/startup-failure';
@@ -9,13 +9,13 @@ import type { Identity, IdentityProvider } from '../gateways/identity.gateway';
 import { translate } from '../locales/translate';
 import {
   findUsersByEmailOrId,
+  hasBusinessRecords,
   lockAccount,
   releasePushToken,
   updateUser,
   upsertUser,
   type Account,
 } from '../repositories/user.repository';
-import { canChangeRole } from '../rules/roles';
 import { toUser } from '../views/user.view';
 import { saveProfilePhoto } from './media.service';
 
@@ -52,19 +52,32 @@ export async function enrolIdentity(
   return user.id;
 }
 
-export function changeUser(
+async function canChangeRole(database: Queryable, { id, role, shopId }: Account): Promise<boolean> {
+  if (role === 'business') return !(await hasBusinessRecords(database, id));
+  return role !== 'moderator' && shopId === null;
+}
+
+export async function describeUser(
   { database, settings }: Dependencies,
+  account: Account,
+): Promise<User> {
+  return toUser(account, await canChangeRole(database, account), settings.publicUrl);
+}
+
+export function changeUser(
+  { database }: Dependencies,
   userId: string,
   changes: UserChanges,
-): Promise<User> {
+): Promise<Account> {
   return database.transaction(async (transaction) => {
     const account = await lockAccount(transaction, userId);
     const changesRole = changes.role !== undefined && changes.role !== account.role;
-    if (changesRole && !canChangeRole(account)) throw new Refusal('role_locked');
+    if (changesRole && !(await canChangeRole(transaction, account)))
+      throw new Refusal('role_locked');
 
     if (changes.pushToken) await releasePushToken(transaction, changes.pushToken);
     await updateUser(transaction, userId, changes);
-    return toUser({ ...account, ...changes }, settings.publicUrl);
+    return { ...account, ...changes };
   });
 }
 

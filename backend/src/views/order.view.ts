@@ -1,9 +1,12 @@
+import { allowedActions } from '@yedina/contract/moves';
 import type { Order, OrderEvent, OrderItem } from '@yedina/contract/order';
-import { allowedActions } from '@yedina/contract/order-moves';
+import { orderMoves } from '@yedina/contract/order-moves';
 import type { OrderEventRow, OrderItemRow } from '../db/order.schema';
 import type { FullOrder } from '../repositories/full-order.repository';
 import type { Account } from '../repositories/user.repository';
-import { deadlineOf, factsOf, partyOf } from '../rules/orders';
+import { partyOf } from '../rules/moves';
+import { deadlineOf, factsOf } from '../rules/orders';
+import { toNote } from './note.view';
 import { toRefund } from './refund.view';
 import { toOwnReview } from './review.view';
 
@@ -16,8 +19,9 @@ export function toOrder(order: FullOrder, viewer: Account, now: Date): Order {
     buyerId: order.buyerId,
     shopId: order.shopId,
     shopName: order.shopName,
+    shopContact: party === 'moderator' ? order.shopContact : null,
     party,
-    actions: allowedActions(factsOf(order, now), party),
+    actions: allowedActions(orderMoves, factsOf(order, now), party),
     items: order.items.map(toItem),
     subtotalMillimes: order.subtotalMillimes,
     shippingMillimes: order.shippingMillimes,
@@ -28,6 +32,7 @@ export function toOrder(order: FullOrder, viewer: Account, now: Date): Order {
     iban: isUnpaid ? order.iban : null,
     transferRef: order.method === 'transfer' ? order.reference : null,
     paymentRef: order.paymentRef,
+    projectId: order.projectId,
     carrier: order.carrier,
     trackingNo: order.trackingNo,
     deadline: deadlineOf(order)?.toISOString() ?? null,
@@ -35,6 +40,7 @@ export function toOrder(order: FullOrder, viewer: Account, now: Date): Order {
       isUnpaid && order.items.some(({ product, qty }) => product !== null && product.stock < qty),
     hasOpenProblem: order.problemReportedAt !== null,
     events: order.events.map(toEvent),
+    notes: order.notes.map(toNote),
     refunds: order.refunds.map((refund) => toRefund({ ...refund, order }, viewer)),
     reviews: order.reviews
       .filter((review) => !review.isHidden || party === 'buyer')

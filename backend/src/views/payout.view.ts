@@ -5,7 +5,7 @@ export function toPayout(payout: FullPayout): Payout {
   return {
     id: payout.id,
     shopId: payout.shopId,
-    shopName: payout.shop.name,
+    shopName: payout.order.shopName,
     orderId: payout.orderId,
     orderReference: payout.order.reference,
     amountMillimes: payout.amountMillimes,

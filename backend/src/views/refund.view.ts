@@ -1,7 +1,7 @@
 import type { Refund } from '@yedina/contract/refund';
 import type { RefundWithOrder } from '../repositories/refund.repository';
 import type { Account } from '../repositories/user.repository';
-import { partyOf } from '../rules/orders';
+import { partyOf } from '../rules/moves';
 import { mayPayRefund, obstacleToRefundAction } from '../rules/refunds';
 
 export function toRefund(refund: RefundWithOrder, viewer: Account): Refund {

@@ -1,14 +1,18 @@
+import type { Locale } from '@yedina/contract/locale';
 import type { OwnReview, Review } from '@yedina/contract/review';
 import type { ReviewRow } from '../db/review.schema';
+import { translate } from '../locales/translate';
 import type { ReviewWithAuthor } from '../repositories/review.repository';
 import type { Account } from '../repositories/user.repository';
 import { isStillEditable } from '../rules/reviews';
 
-export function toReview(review: ReviewWithAuthor): Review {
+export function toReview({ authorName, ...review }: ReviewWithAuthor, locale: Locale): Review {
   return {
     ...whatWasWritten(review),
     shopId: review.shopId,
-    authorName: firstNameAndInitial(review.authorName),
+    authorName: authorName
+      ? firstNameAndInitial(authorName)
+      : translate(locale, 'words.formerUser'),
     reported: review.reported,
   };
 }

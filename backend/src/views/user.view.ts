@@ -1,12 +1,11 @@
 import type { User } from '@yedina/contract/user';
 import type { Account } from '../repositories/user.repository';
-import { canChangeRole } from '../rules/roles';
 
-export function toUser(account: Account, publicUrl: string): User {
+export function toUser(account: Account, canChangeRole: boolean, publicUrl: string): User {
   return {
     id: account.id,
     role: account.role,
-    canChangeRole: canChangeRole(account),
+    canChangeRole,
     name: account.name,
     photoUrl: account.photoKey && `${publicUrl}/media/${account.photoKey}`,
     email: account.email,

@@ -1,5 +1,5 @@
-import { afterAll, afterEach } from 'vitest';
 import { startTemporaryStack } from '@yedina/dev/temporary-stack';
+import { afterAll, afterEach } from 'vitest';
 
 /** The real server on a database of its own, for the tests of one file. */
 export async function startTestServer(overrides = {}) {

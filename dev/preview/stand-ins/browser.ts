@@ -1,6 +1,8 @@
 import type { Device } from '@yedina/mobile/src/device/device';
 import type { KeyValueStorage } from '@yedina/mobile/src/device/storage';
 import { camera } from './camera';
+import { DatePicker } from './date-picker';
+import { documents } from './documents';
 import { files } from './files';
 import { PinMap } from './map';
 import { isAllowed } from './options';
@@ -63,11 +65,14 @@ export const browser: Device = {
   crypto: { randomId: () => crypto.randomUUID(), sha256 },
   dictation,
   display,
+  documents,
   files,
   haptics: { tap: nothing, success: nothing, failure: nothing },
   links,
   // In the medina of Tunis, wherever this computer is.
-  locator: { locate: async () => (isAllowed('location') ? { lat: 36.798, lng: 10.171 } : 'denied') },
+  locator: {
+    locate: async () => (isAllowed('location') ? { lat: 36.798, lng: 10.171 } : 'denied'),
+  },
   network,
   photos,
   push,
@@ -75,6 +80,7 @@ export const browser: Device = {
   secrets: storage,
   speech,
   storage,
+  DatePicker,
   PinMap,
   WebPage,
 };

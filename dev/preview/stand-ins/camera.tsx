@@ -16,7 +16,10 @@ function Scanner({ onScan }: ScannerProps): ReactNode {
     onScan(await response.text());
   }
   return (
-    <div dir="ltr" style={{ position: 'absolute', inset: 0, display: 'grid', gap: 8, placeContent: 'center' }}>
+    <div
+      dir="ltr"
+      style={{ position: 'absolute', inset: 0, display: 'grid', gap: 8, placeContent: 'center' }}
+    >
       <button onClick={() => void scanLatest()}>Scan the latest seller’s code</button>
       <button onClick={() => onScan('https://example.com')}>Scan some other code</button>
     </div>

@@ -10,6 +10,7 @@ export const files: Files = {
   asFormPart: async (name) => (await fetch(files.uriOf(name))).blob(),
   remove: (name) => localStorage.removeItem(prefix + name),
   removeAll() {
-    for (const key of Object.keys(localStorage)) if (key.startsWith(prefix)) localStorage.removeItem(key);
+    for (const key of Object.keys(localStorage))
+      if (key.startsWith(prefix)) localStorage.removeItem(key);
   },
 };

@@ -3,16 +3,27 @@ import type { MouseEvent, ReactNode } from 'react';
 
 const kilometresPerDegree = { lat: 111, lng: 90 };
 const radiusPixels = 100;
-const grid = 'linear-gradient(#0001 1px, transparent 0) center / 28px 28px, linear-gradient(90deg, #0001 1px, transparent 0) center / 28px 28px, #E6EBDF';
+const grid =
+  'linear-gradient(#0001 1px, transparent 0) center / 28px 28px, linear-gradient(90deg, #0001 1px, transparent 0) center / 28px 28px, #E6EBDF';
 
 /** Pins in their true places on a blank grid, since tiles would need a hosted service. */
-export function PinMap({ centre, radiusKm, pins, pinColour, onPinPress, onPlacePress }: PinMapProps): ReactNode {
+export function PinMap({
+  centre,
+  radiusKm,
+  pins,
+  pinColour,
+  onPinPress,
+  onPlacePress,
+}: PinMapProps): ReactNode {
   const across = (kilometresPerDegree.lng * radiusPixels) / radiusKm;
   const up = (kilometresPerDegree.lat * radiusPixels) / radiusKm;
 
   function pressPlace({ currentTarget, clientX, clientY }: MouseEvent): void {
     const { x, y, width, height } = currentTarget.getBoundingClientRect();
-    onPlacePress?.({ lat: centre.lat - (clientY - y - height / 2) / up, lng: centre.lng + (clientX - x - width / 2) / across });
+    onPlacePress?.({
+      lat: centre.lat - (clientY - y - height / 2) / up,
+      lng: centre.lng + (clientX - x - width / 2) / across,
+    });
   }
 
   return (

@@ -5,7 +5,11 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
  * Shows the fakes' pages in a frame, form after form, until one links back to the app.
  * They are fetched and not loaded, because a page cannot watch a frame from another origin.
  */
-async function browseToAppLink(frame: HTMLIFrameElement, url: string, form?: URLSearchParams): Promise<string> {
+async function browseToAppLink(
+  frame: HTMLIFrameElement,
+  url: string,
+  form?: URLSearchParams,
+): Promise<string> {
   const response = await fetch(url, form && { method: 'POST', body: form });
   const html = await response.text();
   const appLink = /href="(yedina:[^"]+)"/.exec(html)?.[1];
@@ -13,7 +17,10 @@ async function browseToAppLink(frame: HTMLIFrameElement, url: string, form?: URL
 
   const { target, submitter } = await showUntilSubmitted(frame, html);
   const submitted = target as HTMLFormElement;
-  const fields = [...new FormData(submitted, submitter)].map(([name, value]) => [name, value as string]);
+  const fields = [...new FormData(submitted, submitter)].map(([name, value]) => [
+    name,
+    value as string,
+  ]);
   return browseToAppLink(frame, submitted.action, new URLSearchParams(fields));
 }
 
@@ -31,7 +38,8 @@ function showUntilSubmitted(frame: HTMLIFrameElement, html: string): Promise<Sub
 export function openSignIn(url: string): Promise<string> {
   const frame = document.body.appendChild(document.createElement('iframe'));
   frame.title = 'Test sign-in';
-  frame.style.cssText = 'position: fixed; inset: 0; width: 100%; height: 100%; border: 0; background: white';
+  frame.style.cssText =
+    'position: fixed; inset: 0; width: 100%; height: 100%; border: 0; background: white';
   return browseToAppLink(frame, url).finally(() => frame.remove());
 }
 

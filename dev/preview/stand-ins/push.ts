@@ -12,7 +12,9 @@ export const push: PushGateway = {
   onMessage(listener) {
     async function collect(): Promise<void> {
       if (!registeredToken || !navigator.onLine) return;
-      const response = await fetch(`${apiUrl}/dev/push/${registeredToken}/collect`, { method: 'POST' });
+      const response = await fetch(`${apiUrl}/dev/push/${registeredToken}/collect`, {
+        method: 'POST',
+      });
       for (const item of inboxItemSchema.array().parse(await response.json())) listener(item);
     }
     const timer = setInterval(() => void collect().catch(console.warn), 5000);

@@ -8,7 +8,9 @@ export const speech: Speech = {
   speak: (text, lang) =>
     new Promise((resolve) => {
       const finish = (): void => resolve();
-      speechSynthesis.speak(Object.assign(new SpeechSynthesisUtterance(text), { lang, onend: finish, onerror: finish }));
+      speechSynthesis.speak(
+        Object.assign(new SpeechSynthesisUtterance(text), { lang, onend: finish, onerror: finish }),
+      );
     }),
   stop: async () => speechSynthesis.cancel(),
 };

@@ -46,7 +46,7 @@ async function addFirstProduct({ tap, see, shoot, field }: Visit): Promise<void>
   await shoot('unfinished-draft');
 }
 
-export async function walkAsArtisan({ signInAs, tap, see, shoot }: Visit): Promise<void> {
+export async function walkAsArtisan({ signInAs, tap, see, shoot, field }: Visit): Promise<void> {
   await signInAs('artisan');
   await see('seller.toDo');
   await shoot('dashboard');
@@ -71,4 +71,11 @@ export async function walkAsArtisan({ signInAs, tap, see, shoot }: Visit): Promi
   await shoot('confirm-transfer');
   await tap('common.notNow', 'common.back', 'common.back', 'tabs.Products');
   await shoot('products');
+  await tap('tabs.Dashboard', 'seller.openProjects', /^Bols pour/, 'projects.do_quote');
+  await field('projects.totalPrice').fill('2500');
+  await shoot('quote');
+  await tap('projects.sendQuote', 'money.largeConfirm');
+  await see('projects.do_requote');
+  await tap('common.back', /^Vases pour/, 'projects.do_post-milestone');
+  await shoot('milestone');
 }

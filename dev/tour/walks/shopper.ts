@@ -1,5 +1,5 @@
 import type { Visit } from '../visit';
-import { fillAddress, openOrder, answerGateway } from './steps';
+import { answerGateway, fillAddress, openOrder } from './steps';
 
 export async function walkAsShopper(visit: Visit): Promise<void> {
   await visit.signInAs('shopper');
@@ -9,12 +9,24 @@ export async function walkAsShopper(visit: Visit): Promise<void> {
   await visit.shoot('inbox');
   await visit.tap('common.back', 'tabs.Settings');
   await visit.shoot('settings');
+  await visit.tap('privacy.deleteTitle');
+  await visit.shoot('deletion');
+  await visit.tap('common.back', 'tabs.Home', 'favourites.title');
+  await visit.shoot('favourites');
   await loseTheNetwork(visit);
 }
 
 async function buyFromTwoShops(visit: Visit): Promise<void> {
   const { tap, see, shoot } = visit;
-  await tap(/Atelier Nour/, 'cart.add', 'common.back', 'common.back', /^زربية/, 'cart.add');
+  await tap(
+    /Atelier Nour/,
+    'favourites.toggle',
+    'cart.add',
+    'common.back',
+    'common.back',
+    /^زربية/,
+    'cart.add',
+  );
   await shoot('cart');
   await tap('cart.checkOut', 'checkout.submit_online');
   await shoot('checkout-with-errors');
@@ -58,7 +70,7 @@ async function followOrders(visit: Visit): Promise<void> {
 }
 
 async function loseTheNetwork({ page, tap, see, shoot }: Visit): Promise<void> {
-  await tap('tabs.Home', /Atelier Nour/, 'cart.add');
+  await tap(/Atelier Nour/, 'cart.add');
   await page.context().setOffline(true);
   await see('states.offlineStrip');
   await shoot('cart-offline');

@@ -1,5 +1,8 @@
 import type { OrderStatus } from '@yedina/contract/order-moves';
 import { areas } from '@yedina/mobile/src/i18n/areas';
+import readQr from 'jsqr';
+import type { Page } from 'playwright-core';
+import sharp from 'sharp';
 import type { Visit } from '../visit';
 
 export async function fillAddress({ field }: Visit): Promise<void> {
@@ -24,4 +27,15 @@ export async function openOrder({ page, look, tap }: Visit, status: OrderStatus)
     await page.mouse.wheel(0, 400);
   }
   await tap(card);
+}
+
+/** From the pixels, with a reader that shares no code with what drew them. */
+export async function readQrCodeOn(page: Page): Promise<string> {
+  const { data, info } = await sharp(await page.screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const code = readQr(new Uint8ClampedArray(data), info.width, info.height);
+  if (!code) throw new Error('No QR code can be read on the screen');
+  return code.data;
 }

@@ -1,4 +1,4 @@
-import { Camera as ExpoCamera, CameraView } from 'expo-camera';
+import { CameraView, Camera as ExpoCamera } from 'expo-camera';
 import { useImperativeHandle, useRef, type ComponentType, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 

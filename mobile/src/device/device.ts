@@ -2,8 +2,10 @@ import type { ComponentType } from 'react';
 import type { Alerts } from './alerts';
 import type { Camera } from './camera';
 import type { Crypto } from './crypto';
+import type { DatePickerProps } from './date-picker';
 import type { Dictation } from './dictation';
 import type { Display } from './display';
+import type { Documents } from './documents';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
@@ -25,6 +27,7 @@ export interface Device {
   crypto: Crypto;
   dictation: Dictation;
   display: Display;
+  documents: Documents;
   files: Files;
   haptics: Haptics;
   links: Links;
@@ -37,6 +40,7 @@ export interface Device {
   secrets: KeyValueStorage;
   speech: Speech;
   storage: KeyValueStorage;
+  DatePicker: ComponentType<DatePickerProps>;
   /** Null on an Android build without a Google Maps key. */
   PinMap: ComponentType<PinMapProps> | null;
   WebPage: ComponentType<WebPageProps>;

@@ -4,9 +4,11 @@ import { alerts } from './alerts';
 import { buildSettings } from './build-settings';
 import { camera } from './camera';
 import { crypto } from './crypto';
+import { DatePicker } from './date-picker';
 import type { Device } from './device';
 import { dictation } from './dictation';
 import { display } from './display';
+import { documents } from './documents';
 import { files } from './files';
 import { haptics } from './haptics';
 import { links } from './links';
@@ -26,6 +28,7 @@ export const phone: Device = {
   crypto,
   dictation,
   display,
+  documents,
   files,
   haptics,
   links,
@@ -37,6 +40,7 @@ export const phone: Device = {
   secrets,
   speech,
   storage,
+  DatePicker,
   // Android crashes when a map mounts without a key.
   PinMap: Platform.OS === 'android' && !buildSettings.hasAndroidMapKey ? null : PinMap,
   WebPage,

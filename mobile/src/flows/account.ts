@@ -3,6 +3,7 @@ import { ticketIn } from '@yedina/contract/links';
 import { preferencesSchema } from '@yedina/contract/user';
 import type { Runtime } from '../providers/runtime';
 import { endSession, signInWithTicket, startSignIn } from '../services/auth';
+import { deleteMe } from '../services/me';
 import { emptyCart } from '../stores/cart.store';
 import { signedOut } from '../stores/session.store';
 
@@ -56,7 +57,17 @@ export async function signOut(runtime: Runtime): Promise<void> {
   await forgetUser(runtime);
 }
 
-export async function forgetUser(runtime: Runtime): Promise<void> {
+export async function deleteAccount(
+  runtime: Runtime,
+  refundIban: string | undefined,
+): Promise<void> {
+  // If the answer is lost, the 401 that follows has to wipe the phone too.
+  await runtime.session.setState({ hasAskedDeletion: true });
+  await deleteMe(runtime.api, refundIban);
+  await forgetUser(runtime);
+}
+
+async function forgetUser(runtime: Runtime): Promise<void> {
   const { session } = runtime;
   // The owner goes last: if the app dies in between, the next user's sign-in finishes the wipe.
   await session.setState({ ...signedOut, ownerId: session.getState().ownerId });
@@ -67,6 +78,7 @@ export async function forgetUser(runtime: Runtime): Promise<void> {
 /** The cart and the drafts wait for the same user to sign in again. */
 export function endExpiredSession(runtime: Runtime): void {
   const { session } = runtime;
+  if (session.getState().hasAskedDeletion) return void forgetUser(runtime);
   session.setState({ ...signedOut, hasExpired: true, ownerId: session.getState().ownerId });
   void forgetAnswers(runtime);
 }

@@ -45,6 +45,10 @@ function destinationOf({ type, id }: Subject): Destination {
       return { name: 'Order', params: { orderId: id } };
     case 'product':
       return { name: 'ProductForm', params: { productId: id } };
+    case 'project':
+      return { name: 'Project', params: { projectId: id } };
+    case 'projects':
+      return { name: 'Projects' };
     case 'payout':
       return { name: 'Payouts' };
     case 'shop':

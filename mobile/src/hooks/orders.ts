@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { Order, PaymentPage } from '@yedina/contract/order';
+import { useEffect } from 'react';
 import { useRuntime } from '../providers/runtime-context';
 import {
   checkPayment,

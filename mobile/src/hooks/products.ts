@@ -9,7 +9,7 @@ import {
   type CatalogueFilter,
 } from '../services/products';
 import { useCopyFromLists } from './list-copies';
-import { usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
+import { useIsOnline, usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
 
 export function useCatalogue(filter: CatalogueFilter): PagedQuery<Product> {
   const { api } = useRuntime();

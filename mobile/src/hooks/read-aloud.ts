@@ -13,7 +13,7 @@ interface Reading {
 }
 
 /** Reads a text on request, and on arrival if the user set that. It stops on leaving the screen. */
-export function useReading(text: string): Reading {
+export function useReading(text: string, isSpokenAtOnce = false): Reading {
   const { voice, settings, device } = useRuntime();
   const locale = useLocale();
   const spoken = useSpokenForm();
@@ -31,6 +31,7 @@ export function useReading(text: string): Reading {
   const readOnArrival = useEffectEvent(async () => {
     if (hasArrived.current) return;
     hasArrived.current = true;
+    if (isSpokenAtOnce) return read();
     // A screen reader is already telling its user what is here.
     if (settings.getState().autoSpeak && !(await device.screenReader.isOn())) await read();
   });

@@ -11,9 +11,9 @@ import {
   fetchDashboard,
   fetchShop,
   fetchShops,
-  type ShopFilter,
   ruleOnShop,
   submitShop,
+  type ShopFilter,
   type ShopRuling,
 } from '../services/shops';
 import { useIdempotencyKey } from './forms';

@@ -1,3 +1,4 @@
+import { formatMoment } from '@yedina/contract/dates';
 import { leftToRight } from '@yedina/contract/direction';
 import { formatIban } from '@yedina/contract/iban';
 import type { Locale } from '@yedina/contract/locale';
@@ -6,7 +7,7 @@ import type { Order } from '@yedina/contract/order';
 import { formatPhone } from '@yedina/contract/phone';
 import { knownCarrier } from '@yedina/contract/shipment';
 import type { TFunction } from 'i18next';
-import { formatMoment } from './dates';
+import { describeLatestNote } from './note-words';
 import { phrase, sentences } from './sentences';
 
 /** What happens next and who must act, told to this party. */
@@ -38,6 +39,7 @@ export function describeOrder(order: Order, t: TFunction, locale: Locale): strin
     t(`orders.status_${order.status}`),
     describeNextStep(order, t, locale),
     order.events.at(-1)?.note,
+    describeLatestNote(order.notes, t),
     ...order.refunds.map((refund) =>
       phrase(t(`refunds.status_${refund.status}`), formatMoney(refund.amountMillimes, locale)),
     ),

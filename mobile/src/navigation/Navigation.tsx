@@ -1,5 +1,4 @@
 import {
-  CommonActions,
   DefaultTheme,
   NavigationContainer,
   StackActions,
@@ -8,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useQrChargeLinks } from '../hooks/qr-charges';
 import { BackgroundWork } from '../providers/BackgroundWork';
 import { useRuntime, useSession } from '../providers/runtime-context';
 import type { SessionState } from '../stores/session.store';
@@ -26,6 +26,7 @@ function stageOf({ user, isGuest }: SessionState): Stage {
 export function Navigation(): ReactNode {
   const stage = useSession(stageOf);
   const identity = useSession(({ user }) => `${user?.id}:${user?.role}`);
+  useQrChargeLinks();
   return <Navigator key={`${stage}:${identity}`} stage={stage} />;
 }
 
@@ -64,7 +65,5 @@ function Navigator({ stage }: { stage: Stage }): ReactNode {
 
 function actionToOpen({ name, params }: Destination, tabNames: TabName[]): NavigationAction {
   const isTab = tabNames.some((tabName) => tabName === name);
-  return isTab
-    ? StackActions.popTo('Tabs', { screen: name })
-    : CommonActions.navigate(name, params);
+  return isTab ? StackActions.popTo('Tabs', { screen: name }) : StackActions.push(name, params);
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useSession } from '../providers/runtime-context';
-import { tabsByRole, type Routes, type TabName } from './routes';
+import { useEffect, useEffectEvent } from 'react';
+import { useRuntime, useSession } from '../providers/runtime-context';
+import { tabsByRole, type Destination, type Routes, type TabName } from './routes';
 
 /** From a tab as well, since what a tab cannot do passes up to the stack around it. */
 export function useStack(): NativeStackNavigationProp<Routes> {
@@ -20,4 +21,14 @@ export function useOpenMain(): (name: TabName) => void {
     tabNames.includes(name)
       ? stack.popTo('Tabs', { screen: name })
       : stack.navigate(name, undefined, { pop: true });
+}
+
+/** Names the screen to open next time, should the app be killed while this one is open. */
+export function useReturnAfterRestart(destination: Destination): void {
+  const { session } = useRuntime();
+  const remember = useEffectEvent(() => session.setState({ destinationAfterRestart: destination }));
+  useEffect(() => {
+    remember();
+    return () => void session.setState({ destinationAfterRestart: null });
+  }, [session]);
 }

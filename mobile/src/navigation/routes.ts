@@ -1,16 +1,28 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LegalDocumentName } from '@yedina/contract/legal';
 import type { Queue } from '@yedina/contract/moderation';
 import type { Role } from '@yedina/contract/user';
 
 /** A role has some of these as tabs. It reaches the others as ordinary screens. */
-export type TabName = 'Home' | 'Orders' | 'Settings' | 'Dashboard' | 'Products' | 'Desk';
+export type TabName =
+  | 'Home'
+  | 'Orders'
+  | 'Settings'
+  | 'Dashboard'
+  | 'Products'
+  | 'Nearby'
+  | 'Scan'
+  | 'Qr'
+  | 'Projects'
+  | 'Certificates'
+  | 'Desk';
 export type TabRoutes = Record<TabName, undefined>;
 
 export const tabsByRole: Record<Role, TabName[]> = {
-  shopper: ['Home', 'Orders', 'Settings'],
-  business: ['Home', 'Orders', 'Settings'],
-  artisan: ['Dashboard', 'Products', 'Orders', 'Settings'],
+  shopper: ['Home', 'Nearby', 'Scan', 'Orders', 'Settings'],
+  business: ['Home', 'Projects', 'Orders', 'Certificates', 'Settings'],
+  artisan: ['Dashboard', 'Products', 'Qr', 'Orders', 'Settings'],
   moderator: ['Desk', 'Home', 'Settings'],
 };
 
@@ -21,10 +33,14 @@ export type Routes = TabRoutes & {
   RoleChoice: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Inbox: undefined;
+  Legal: { name: LegalDocumentName };
+  DeleteAccount: undefined;
 
   Product: { productId: string };
   Reviews: { productId: string };
   Shop: { shopId: string };
+  Favourites: undefined;
+  PhotoViewer: { title: string; photoKeys: string[]; index: number; isPrivate?: boolean };
 
   Cart: undefined;
   Checkout: undefined;
@@ -40,6 +56,17 @@ export type Routes = TabRoutes & {
   Task: { task: SellerTask };
   Payouts: undefined;
   Refunds: undefined;
+
+  QrCode: { chargeId: string };
+  QrSales: undefined;
+  QrPayment: { chargeId: string };
+
+  Workshops: undefined;
+  ProjectForm: { shopId: string; shopName: string };
+  Project: { projectId: string };
+  QuoteForm: { projectId: string };
+  AcceptQuote: { projectId: string };
+  MilestoneForm: { projectId: string };
 
   Queue: { queue: Queue };
 };

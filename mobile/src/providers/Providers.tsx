@@ -3,8 +3,8 @@ import { persistQueryClientSubscribe } from '@tanstack/react-query-persist-clien
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { translatorFor } from '../i18n/translator';
 import { useStore } from 'zustand';
+import { translatorFor } from '../i18n/translator';
 import { watchConnection } from './connection';
 import type { Runtime } from './runtime';
 import { RuntimeContext } from './runtime-context';

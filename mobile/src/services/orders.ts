@@ -1,4 +1,5 @@
 import { placedOrdersSchema, type Checkout, type PlacedOrders } from '@yedina/contract/checkout';
+import type { NewNote } from '@yedina/contract/note';
 import {
   orderSchema,
   paymentPageSchema,
@@ -55,4 +56,13 @@ export function moveOrder(
   { action, ...body }: OrderMove,
 ): Promise<Order> {
   return api.post(orderSchema, `/orders/${orderId}/${action}`, body);
+}
+
+export function writeOrderNote(
+  api: Api,
+  orderId: string,
+  note: NewNote,
+  idempotencyKey: string,
+): Promise<Order> {
+  return api.post(orderSchema, `/orders/${orderId}/notes`, note, idempotencyKey);
 }

@@ -1,4 +1,6 @@
 import { dashboardSchema, type Dashboard } from '@yedina/contract/dashboard';
+import type { Coordinates, Governorate } from '@yedina/contract/governorates';
+import { pageSchema, type Page } from '@yedina/contract/page';
 import {
   privateShopSchema,
   shopSchema,
@@ -7,8 +9,6 @@ import {
   type ShopChanges,
   type ShopDetails,
 } from '@yedina/contract/shop';
-import type { Coordinates, Governorate } from '@yedina/contract/governorates';
-import { pageSchema, type Page } from '@yedina/contract/page';
 import { listedShopSchema, type ListedShop, type RadiusKm } from '@yedina/contract/shop-query';
 import type { Api } from './api';
 

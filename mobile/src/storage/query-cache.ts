@@ -17,10 +17,22 @@ const ownQueries = [
   'own-products',
   'payouts',
   'refunds',
+  'projects',
+  'project',
+  'certificates',
+  'impact',
   'inbox',
   'health',
 ];
-const browsingQueries = ['catalogue', 'product', 'shop', 'reviews', 'favourites', 'favourite'];
+const browsingQueries = [
+  'catalogue',
+  'product',
+  'shop',
+  'reviews',
+  'favourites',
+  'favourite',
+  'legal',
+];
 
 /** Android cannot read back a value over about 2 MB, and a character takes up to 3 bytes. */
 const mostCharacters = 600_000;

@@ -11,6 +11,7 @@ export interface SessionState {
   isGuest: boolean;
   /** The server ended the last session, which Welcome explains. */
   hasExpired: boolean;
+  hasAskedDeletion: boolean;
   /** Whose cart and drafts are on this phone. It outlives a session that the server ended. */
   ownerId: string | null;
   /** Kept here because Android may kill the app while the sign-in browser is open. */
@@ -26,6 +27,7 @@ export const signedOut: SessionState = {
   user: null,
   isGuest: false,
   hasExpired: false,
+  hasAskedDeletion: false,
   ownerId: null,
   signInUnderWay: null,
   destination: null,

@@ -7,6 +7,7 @@ const variants = {
   title: { size: 28, face: 'serif' },
   heading: { size: 22, face: 'serif' },
   // Figures are never serif: Cormorant's are old-style.
+  hero: { size: 40, face: 'strong' },
   figure: { size: 28, face: 'strong' },
   lead: { size: 18, face: 'strong' },
   body: { size: 16, face: 'regular' },

@@ -55,7 +55,16 @@ export function createPhone() {
       })),
       forgetDownloaded: jest.fn(async () => {}),
     },
+    documents: {
+      readFont: async () => 'Zm9udA==',
+      printToPdf: jest.fn(async (html) => html),
+      share: jest.fn(async () => {}),
+      download: jest.fn(async () => true),
+    },
     push: null,
+    DatePicker: ({ onChoose, earliestDay }) => (
+      <View aria-label="Calendar" earliestDay={earliestDay} onValueChange={onChoose} />
+    ),
     PinMap: ({ pins }) => <View testID="map" pins={pins} />,
     WebPage: PaymentPage,
   };

@@ -5,9 +5,15 @@ import { Dialog } from '../dialogs/Dialog';
 import { Text } from '../text/Text';
 import { IconButton } from './IconButton';
 
-export function ReadAloud({ text }: { text: string }): ReactNode {
+export function ReadAloud({
+  text,
+  isSpokenAtOnce,
+}: {
+  text: string;
+  isSpokenAtOnce?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const { isReading, missingVoice, toggle, dismissProblem } = useReading(text);
+  const { isReading, missingVoice, toggle, dismissProblem } = useReading(text, isSpokenAtOnce);
   return (
     <>
       <IconButton

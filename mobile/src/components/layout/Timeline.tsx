@@ -1,6 +1,6 @@
+import { formatMoment } from '@yedina/contract/dates';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatMoment } from '../../lib/dates';
 import { useLocale } from '../../providers/runtime-context';
 import { themedStyles } from '../../theme/styles';
 import { radius } from '../../theme/theme';

@@ -1,8 +1,8 @@
 import { mark } from '@yedina/contract/brand';
-import type { ReactNode } from 'react';
-import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { hasArabicLetters } from '@yedina/contract/direction';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from '../../theme/styles';
 
 /** A shop's initial over its own door. Drawn, so that it keeps its size when text grows. */

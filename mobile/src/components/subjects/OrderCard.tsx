@@ -1,9 +1,9 @@
+import { formatDay } from '@yedina/contract/dates';
 import { formatMoney } from '@yedina/contract/money';
 import type { Order } from '@yedina/contract/order';
 import type { OrderStatus } from '@yedina/contract/order-moves';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay } from '../../lib/dates';
 import { phrase } from '../../lib/sentences';
 import { useStack } from '../../navigation/hooks';
 import { useLocale } from '../../providers/runtime-context';

@@ -1,9 +1,9 @@
+import { formatDay } from '@yedina/contract/dates';
 import { leftToRight } from '@yedina/contract/direction';
 import type { Payout } from '@yedina/contract/payout';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarkPayoutSent } from '../../hooks/money';
-import { formatDay } from '../../lib/dates';
 import { useLocale, useUser } from '../../providers/runtime-context';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Stack';

@@ -1,3 +1,4 @@
+import { formatDay } from '@yedina/contract/dates';
 import { leftToRight } from '@yedina/contract/direction';
 import { ibanSchema } from '@yedina/contract/fields';
 import { formatIban } from '@yedina/contract/iban';
@@ -6,7 +7,6 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGiveRefundIban, useMarkRefundSent } from '../../hooks/money';
-import { formatDay } from '../../lib/dates';
 import { useLocale } from '../../providers/runtime-context';
 import { DialogButton } from '../dialogs/DialogButton';
 import { AskDialog } from '../dialogs/FormDialog';

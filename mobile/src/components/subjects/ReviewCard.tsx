@@ -1,8 +1,8 @@
+import { formatDay } from '@yedina/contract/dates';
 import type { Review } from '@yedina/contract/review';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActOnReview } from '../../hooks/reviews';
-import { formatDay } from '../../lib/dates';
 import { useLocale, useUser } from '../../providers/runtime-context';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { DialogButton } from '../dialogs/DialogButton';

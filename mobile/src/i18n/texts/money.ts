@@ -62,4 +62,5 @@ export const money = {
     en: 'Confirm that {{amount, money}} has left the bank for order {{reference, code}}.',
   },
   sentOn: { fr: 'Envoyé le {{day}}.', ar: 'أُرسل يوم {{day}}.', en: 'Sent on {{day}}.' },
+  decimalMark: { fr: ',', ar: ',', en: '.' },
 } as const satisfies Texts;

@@ -58,4 +58,9 @@ export const orderEvents = {
     ar: 'أغلق مشرف البلاغ',
     en: 'Report closed by a moderator',
   },
+  code_spent: {
+    fr: 'Annulée : code expiré ou déjà payé',
+    ar: 'أُلغي: الرمز منتهٍ أو مدفوع',
+    en: 'Cancelled: the code had expired or was already paid',
+  },
 } as const satisfies Texts;

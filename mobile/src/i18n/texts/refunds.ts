@@ -29,7 +29,7 @@ export const refunds = {
     ar: 'المبلغ الذي وصل غير صحيح.',
     en: 'The amount received was not the right one.',
   },
-  reason_paid_after_cancellation: {
+  reason_paid_too_late: {
     fr: 'Le paiement est arrivé trop tard.',
     ar: 'وصل الدفع بعد فوات الأوان.',
     en: 'The payment arrived too late.',
@@ -54,7 +54,7 @@ export const refunds = {
     ar: 'ينتظر المتجر المعرّف البنكي للمشتري.',
     en: 'The shop is waiting for the buyer’s bank account.',
   },
-  giveAccount: { fr: 'Donner mon RIB', ar: 'إدخال معرّفي البنكي', en: 'Give my bank account' },
+  giveAccount: { fr: 'Indiquer le RIB', ar: 'إدخال المعرّف البنكي', en: 'Give the bank account' },
   changeAccount: { fr: 'Changer de RIB', ar: 'تغيير المعرّف البنكي', en: 'Change the bank account' },
   accountPrivacy: {
     fr: 'Il sert seulement à ce remboursement.',

@@ -72,4 +72,5 @@ export const seller = {
   pendingMillimes: { fr: 'Versement en cours', ar: 'في انتظار التحويل', en: 'Payout pending' },
   sentMillimes: { fr: 'Déjà versé', ar: 'حُوّل إليك', en: 'Already sent to you' },
   directMillimes: { fr: 'Reçu par virement', ar: 'وصلك بتحويل مباشر', en: 'Received by transfer' },
+  openProjects: { fr: 'Projets en cours', ar: 'مشاريع مفتوحة', en: 'Open projects' },
 } as const satisfies Texts;

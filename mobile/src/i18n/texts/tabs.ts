@@ -8,4 +8,8 @@ export const tabs = {
   Products: { fr: 'Produits', ar: 'المنتجات', en: 'Products' },
   Desk: { fr: 'Modération', ar: 'الإشراف', en: 'Queues' },
   Nearby: { fr: 'À côté', ar: 'بالقرب', en: 'Nearby' },
+  Scan: { fr: 'Scanner', ar: 'مسح', en: 'Scan' },
+  Qr: { fr: 'QR', ar: 'رمز QR', en: 'QR' },
+  Projects: { fr: 'Projets', ar: 'المشاريع', en: 'Projects' },
+  Certificates: { fr: 'Certificats', ar: 'الشهادات', en: 'Certificates' },
 } as const satisfies Texts;

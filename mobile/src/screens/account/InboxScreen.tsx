@@ -1,3 +1,4 @@
+import { formatMoment } from '@yedina/contract/dates';
 import type { InboxItem, Subject } from '@yedina/contract/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { FailureNotice } from '../../components/states/Notice';
 import { Text } from '../../components/text/Text';
 import { useInbox, useMarkRead, useOpenInboxItem, useUnread } from '../../hooks/inbox';
-import { formatMoment } from '../../lib/dates';
 import { phrase } from '../../lib/sentences';
 import { useLocale } from '../../providers/runtime-context';
 
@@ -52,6 +52,8 @@ const icons: Record<Subject['type'], IconName> = {
   payout: 'credit-card',
   shop: 'home',
   product: 'tag',
+  project: 'briefcase',
+  projects: 'briefcase',
 };
 
 function ItemCard({ item, onPress }: { item: InboxItem; onPress: () => void }): ReactNode {

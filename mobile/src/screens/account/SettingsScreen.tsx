@@ -14,6 +14,7 @@ import { useDrafts } from '../../hooks/drafts';
 import { useRuntime, useSettings, useUser } from '../../providers/runtime-context';
 import { openSignedIn } from '../../stores/session.store';
 import { AccessibilityCard, LanguageChips } from './preferences';
+import { PrivacyCard } from './PrivacyCard';
 import { ProfileCard } from './ProfileCard';
 
 export function SettingsScreen(): ReactNode {
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactNode {
         </Card>
         <AccessibilityCard />
         {user && <NotificationsCard />}
+        <PrivacyCard />
         {user && <SignOutButton />}
       </Body>
     </Screen>

@@ -10,6 +10,7 @@ import { Text } from '../../components/text/Text';
 import { useSignIn } from '../../hooks/account';
 import { useRuntime, useSession, useSettings } from '../../providers/runtime-context';
 import { AccessibilityCard, LanguageChips } from './preferences';
+import { PrivacyCard } from './PrivacyCard';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function WelcomeScreen(): ReactNode {
           onPress={() => session.setState({ isGuest: true, hasExpired: false, destination: null })}
         />
         <AccessibilityCard />
+        <PrivacyCard />
       </Body>
     </Screen>
   );

@@ -1,17 +1,13 @@
-import type { Locale } from '@yedina/contract/locale';
+import { languageNames, locales } from '@yedina/contract/locale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, type Choice } from '../../components/controls/Chips';
+import { Chips } from '../../components/controls/Chips';
 import { SwitchRow } from '../../components/controls/rows';
 import { Card } from '../../components/layout/Card';
 import { useChangePreferences } from '../../hooks/account';
 import { useLocale, useSettings } from '../../providers/runtime-context';
 
-const languages: Choice<Locale>[] = [
-  { value: 'fr', label: 'Français' },
-  { value: 'ar', label: 'العربية' },
-  { value: 'en', label: 'English' },
-];
+const languages = locales.map((value) => ({ value, label: languageNames[value] }));
 
 export function LanguageChips({ layout }: { layout: 'wrap' | 'centre' }): ReactNode {
   const { t } = useTranslation();

@@ -8,22 +8,19 @@ import { Skeleton } from '../../components/states/Skeleton';
 import { useConfirmation } from '../../hooks/feedback';
 import { useCheckPayment, useOrder, usePaymentPage } from '../../hooks/orders';
 import { describeFailure } from '../../lib/describe-failure';
+import { useReturnAfterRestart } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { useDevice, useRuntime } from '../../providers/runtime-context';
+import { useDevice } from '../../providers/runtime-context';
 
 export function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>): ReactNode {
   const { t } = useTranslation();
-  const { session } = useRuntime();
   const { orderIds } = route.params;
   const [position, setPosition] = useState(0);
   const [tries, setTries] = useState(0);
   const orderId = orderIds[position];
 
   // The bank's own app may push this one out of memory.
-  useEffect(() => {
-    session.setState({ destinationAfterRestart: { name: 'Placed', params: { orderIds } } });
-    return () => void session.setState({ destinationAfterRestart: null });
-  }, [session, orderIds]);
+  useReturnAfterRestart({ name: 'Placed', params: { orderIds } });
 
   function moveOn(): void {
     if (position + 1 < orderIds.length) setPosition(position + 1);

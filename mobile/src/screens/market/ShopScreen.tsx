@@ -1,3 +1,4 @@
+import { withNumbersInOrder } from '@yedina/contract/direction';
 import { governorateName } from '@yedina/contract/governorates';
 import type { Shop } from '@yedina/contract/shop';
 import type { ReactNode } from 'react';
@@ -23,7 +24,7 @@ import { sentences } from '../../lib/sentences';
 import { describeShipping } from '../../lib/shipping';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLocale, useUser } from '../../providers/runtime-context';
-import { withNumbersInOrder } from '@yedina/contract/direction';
+import { SendProjectButton } from '../business/project-start';
 import { SuspensionButton } from '../moderator/shop-rulings';
 
 export function ShopScreen({ route }: ScreenProps<'Shop'>): ReactNode {
@@ -103,6 +104,7 @@ function ShopFront({ shop }: { shop: Shop }): ReactNode {
           </>
         )}
       </Card>
+      {role === 'business' && <SendProjectButton shop={shop} />}
       {role === 'moderator' && <SuspensionButton shop={shop} />}
       <SectionHeading>{t('market.creations')}</SectionHeading>
     </>

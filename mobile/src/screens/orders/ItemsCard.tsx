@@ -2,9 +2,11 @@ import type { Order, OrderItem } from '@yedina/contract/order';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
+import { LinkRow } from '../../components/controls/rows';
 import { Card, Divider } from '../../components/layout/Card';
 import { Row, Stack } from '../../components/layout/Stack';
 import { Photo } from '../../components/pictures/Photo';
+import { CopyableDetail } from '../../components/text/Detail';
 import { MoneyLine } from '../../components/text/Money';
 import { Stars } from '../../components/text/Rating';
 import { Text } from '../../components/text/Text';
@@ -12,10 +14,12 @@ import { useStack } from '../../navigation/hooks';
 
 export function ItemsCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
+  const stack = useStack();
+  const { projectId } = order;
   return (
     <Card title={order.shopName}>
-      {order.items.map((item) => (
-        <Item key={item.productId} order={order} item={item} />
+      {order.items.map((item, position) => (
+        <Item key={position} order={order} item={item} />
       ))}
       <Divider />
       <Stack gap={4}>
@@ -30,6 +34,16 @@ export function ItemsCard({ order }: { order: Order }): ReactNode {
           {t(`orders.method_${order.method}`)}
         </Text>
       </Stack>
+      {order.shopContact && (
+        <CopyableDetail label={t('market.contact')} value={order.shopContact} />
+      )}
+      {projectId && (
+        <LinkRow
+          icon="briefcase"
+          label={t('projects.see')}
+          onPress={() => stack.navigate('Project', { projectId }, { pop: true })}
+        />
+      )}
     </Card>
   );
 }

@@ -9,8 +9,8 @@ import { ItemsCard } from './ItemsCard';
 import { MainAction, OtherActions } from './order-actions';
 import {
   AddressCard,
-  HistoryCard,
   NextStepCard,
+  OrderHistory,
   TrackingCard,
   TransferCard,
 } from './order-sections';
@@ -30,7 +30,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
                 <RefundCard key={refund.id} refund={refund} />
               ))}
               <TrackingCard order={order} />
-              <HistoryCard order={order} />
+              <OrderHistory order={order} />
               <ItemsCard order={order} />
               {order.address && <AddressCard address={order.address} />}
               <OtherActions order={order} />

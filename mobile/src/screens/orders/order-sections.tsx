@@ -8,9 +8,9 @@ import { Button } from '../../components/controls/Button';
 import { ReadAloud } from '../../components/controls/ReadAloud';
 import { Card } from '../../components/layout/Card';
 import { Row, Stack } from '../../components/layout/Stack';
-import { Timeline } from '../../components/layout/Timeline';
 import { Notice } from '../../components/states/Notice';
 import { BankDetails } from '../../components/subjects/BankDetails';
+import { HistoryCard } from '../../components/subjects/HistoryCard';
 import { OrderStatusPill } from '../../components/subjects/OrderCard';
 import { CopyableDetail, Detail } from '../../components/text/Detail';
 import { Text } from '../../components/text/Text';
@@ -81,18 +81,14 @@ export function TrackingCard({ order: { carrier, trackingNo } }: { order: Order 
   );
 }
 
-export function HistoryCard({ order }: { order: Order }): ReactNode {
+export function OrderHistory({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const entries = order.events.map(({ kind, actor, note, createdAt }) => ({
     title: t(kind === 'cancelled' ? `orderEvents.cancelled_by_${actor}` : `orderEvents.${kind}`),
     quote: note,
     createdAt,
   }));
-  return (
-    <Card title={t('orders.history')}>
-      <Timeline entries={entries} />
-    </Card>
-  );
+  return <HistoryCard subject="order" of={order} entries={entries} />;
 }
 
 export function AddressCard({ address }: { address: Address }): ReactNode {

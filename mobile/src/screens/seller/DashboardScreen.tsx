@@ -51,6 +51,11 @@ function Shortcuts({ shopId }: { shopId?: string }): ReactNode {
       {shopId && (
         <>
           <LinkRow
+            icon="briefcase"
+            label={t('projects.all')}
+            onPress={() => stack.navigate('Projects')}
+          />
+          <LinkRow
             icon="edit-2"
             label={t('shopForm.editTitle')}
             onPress={() => stack.navigate('ShopForm')}

@@ -33,6 +33,7 @@ const taskKinds: { name: keyof SellerTasks; icon: IconName; destination: Destina
     destination: { name: 'Task', params: { task: 'transfersToConfirm' } },
   },
   { name: 'refundsToSend', icon: 'corner-up-left', destination: { name: 'Refunds' } },
+  { name: 'openProjects', icon: 'briefcase', destination: { name: 'Projects' } },
 ];
 
 const owedParts = ['heldMillimes', 'pendingMillimes'] as const;

@@ -1,9 +1,9 @@
-import type { Locale } from '@yedina/contract/locale';
 import { format } from 'date-fns/format';
 import { arTN } from 'date-fns/locale/ar-TN';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
+import type { Locale } from './locale';
 
 const calendars = { fr, ar: arTN, en: enGB };
 

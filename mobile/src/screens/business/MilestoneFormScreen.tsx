@@ -1,0 +1,62 @@
+import { typedCountSchema } from '@yedina/contract/fields';
+import { limits } from '@yedina/contract/limits';
+import { newMilestoneSchema } from '@yedina/contract/project';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormFooter } from '../../components/fields/FormFooter';
+import { PhotosField } from '../../components/fields/PhotosField';
+import { TextField } from '../../components/fields/TextField';
+import { Card } from '../../components/layout/Card';
+import { Body, Screen } from '../../components/layout/Screen';
+import { useCheckedForm } from '../../hooks/forms';
+import { usePostMilestone } from '../../hooks/projects';
+import type { ScreenProps } from '../../navigation/routes';
+import type { DraftPhoto } from '../../stores/drafts.store';
+
+const { shape } = newMilestoneSchema;
+const milestoneFormSchema = z.object({
+  percent: z
+    .string()
+    .transform((typed) => typed.replace(/[%٪]/, ''))
+    .pipe(typedCountSchema)
+    .pipe(shape.percent),
+  note: shape.note,
+  photos: z.array(z.custom<DraftPhoto>()),
+});
+
+export function MilestoneFormScreen({ route }: ScreenProps<'MilestoneForm'>): ReactNode {
+  const { t } = useTranslation();
+  const form = useCheckedForm(milestoneFormSchema, { percent: '', note: '', photos: [] });
+  const { control } = form;
+  return (
+    <Screen title={t('projects.do_post-milestone')}>
+      <Body>
+        <Card gap={16}>
+          <TextField
+            control={control}
+            name="percent"
+            label={t('projects.percentDone')}
+            help={t('projects.percentHelp')}
+            inputMode="numeric"
+            isCode
+          />
+          <TextField
+            control={control}
+            name="note"
+            label={t('common.optionalNote')}
+            dictationLimit={limits.reasonLength}
+            multiline
+          />
+          <PhotosField control={control} name="photos" most={limits.photosPerProduct} />
+        </Card>
+      </Body>
+      <FormFooter
+        form={form}
+        saving={usePostMilestone(route.params.projectId)}
+        label={t('notes.send')}
+        doneText={t('common.done')}
+      />
+    </Screen>
+  );
+}
