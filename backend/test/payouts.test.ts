@@ -69,6 +69,7 @@ describe('the seller’s dashboard', async () => {
       ordersToShip: 2,
       transfersToConfirm: 1,
       refundsToSend: 1,
+      openProjects: 0,
     });
   });
 
