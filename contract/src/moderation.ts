@@ -14,5 +14,6 @@ export const queues = [
 ] as const;
 export type Queue = (typeof queues)[number];
 
+/** Each stops at 100. */
 export const queueCountsSchema = z.record(z.enum(queues), z.int());
 export type QueueCounts = z.infer<typeof queueCountsSchema>;

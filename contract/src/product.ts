@@ -29,20 +29,27 @@ export const categoryNames = {
 export const productStatuses = ['draft', 'published', 'hidden'] as const;
 export type ProductStatus = (typeof productStatuses)[number];
 
-export const productSchema = z.object({
+/** What a card in the catalogue shows, and no more: a page of these is light on 3G. */
+export const productSummarySchema = z.object({
   id: idSchema,
   shopId: idSchema,
+  shopName: z.string(),
   title: z.string(),
   category: z.enum(categories),
   priceMillimes: z.int(),
   stock: z.int(),
-  description: z.string(),
+  /** In the catalogue, the first alone. */
   photoKeys: z.array(idSchema),
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+});
+export type ProductSummary = z.infer<typeof productSummarySchema>;
+
+export const productSchema = productSummarySchema.extend({
+  description: z.string(),
   status: z.enum(productStatuses),
   /** Set while a moderator keeps it hidden. */
   hiddenReason: z.string().nullable(),
-  ratingAvg: z.number(),
-  ratingCount: z.int(),
   createdAt: timestampSchema,
   shop: shopSchema.pick({
     ownerId: true,

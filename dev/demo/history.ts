@@ -34,6 +34,7 @@ export async function playHistory(stack: Stack, cast: Cast): Promise<void> {
   await buy(cast, cast.shopper, [1, 0], 'shipped');
   await buy(cast, cast.shopper, [0, 3], 'accepted', { method: 'transfer' });
   stack.clock.advance({ days: 1 });
+  await buy(cast, cast.business, [4, 1], 'accepted', { qty: 6 });
   await buy(cast, cast.shopper, [1, 1], 'paid');
   await buy(cast, cast.shopper, [0, 1], 'paid', { qty: 2 });
   await buy(cast, cast.shopper, [0, 2], 'awaiting_payment', { method: 'transfer' });

@@ -7,10 +7,12 @@ import { apiUrl } from './stand-ins/options';
 
 const widestPhone = 520;
 
+// `I18nManager` does nothing in a browser, which mirrors by `dir`. Dialogs take the page's.
+const direction = { dir: browser.display.isRightToLeft ? 'rtl' : 'ltr' };
+document.dir = direction.dir;
+
 function Preview(): ReactNode {
   if (window.innerWidth > widestPhone) return <PhoneShapedWindow />;
-  // `I18nManager` does nothing in a browser; react-native-web mirrors by `dir`.
-  const direction = { dir: browser.display.isRightToLeft ? 'rtl' : 'ltr' };
   return (
     <View {...direction} style={{ flex: 1 }}>
       <App device={browser} apiUrl={apiUrl} />

@@ -9,7 +9,7 @@ export async function photographWhole(page: Page, path: string): Promise<void> {
   await settle(page);
   const hidden = await page.evaluate(() => {
     const front = document.querySelector('[aria-modal]') ?? document;
-    const scrollers = [...front.querySelectorAll('div')].filter(
+    const scrollers = [...front.querySelectorAll('div:not([aria-hidden=true] *)')].filter(
       (element) => getComputedStyle(element).overflowY === 'auto',
     );
     return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));

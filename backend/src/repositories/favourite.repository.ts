@@ -4,8 +4,8 @@ import type { Queryable } from '../db/database';
 import { favourites } from '../db/favourite.schema';
 import { products } from '../db/product.schema';
 import { shops } from '../db/shop.schema';
+import { isOnSale, summaryColumns, type SummaryRow } from './catalogue.repository';
 import { afterCursor, inOrder, newestFirst, toPage } from './paging';
-import { isOnSale, productWithShopColumns, type ProductWithShop } from './product.repository';
 
 export async function insertFavourite(
   database: Queryable,
@@ -41,10 +41,10 @@ export async function listFavourites(
   database: Queryable,
   userId: string,
   query: PageQuery,
-): Promise<Page<ProductWithShop>> {
+): Promise<Page<SummaryRow>> {
   const ordering = newestFirst({ createdAt: favourites.createdAt, id: favourites.productId });
   const rows = await database
-    .select({ ...productWithShopColumns, chosenAt: favourites.createdAt })
+    .select({ ...summaryColumns, chosenAt: favourites.createdAt })
     .from(favourites)
     .innerJoin(products, eq(products.id, favourites.productId))
     .innerJoin(shops, eq(shops.id, products.shopId))

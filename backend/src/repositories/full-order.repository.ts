@@ -1,6 +1,6 @@
 import type { OrderQuery } from '@yedina/contract/order';
 import type { Page, PageQuery } from '@yedina/contract/page';
-import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { notes, type NoteRow } from '../db/note.schema';
 import {
@@ -12,6 +12,7 @@ import {
 } from '../db/order.schema';
 import { refunds, type RefundRow } from '../db/refund.schema';
 import type { ReviewRow } from '../db/review.schema';
+import { builtOnce } from './built-once';
 import { sidesOf, type OrderWithSeller } from './order.repository';
 import { afterCursor, inOrder, newestFirst, oldestFirst, toPage, type Ordering } from './paging';
 import type { Account } from './user.repository';
@@ -20,7 +21,7 @@ import type { Account } from './user.repository';
 export interface FullOrder extends OrderWithSeller {
   items: (OrderItemRow & { product: { stock: number } | null })[];
   events: OrderEventRow[];
-  shopContact: string | null;
+  shop: { ownerId: string; contact: string | null };
   notes: NoteRow[];
   refunds: RefundRow[];
   reviews: ReviewRow[];
@@ -31,14 +32,30 @@ export const orderQueues = {
   problems: isNotNull(orders.problemReportedAt),
 };
 
+const parts = {
+  shop: { columns: { ownerId: true, contact: true } },
+  items: { orderBy: orderItems.position, with: { product: { columns: { stock: true } } } },
+  events: { orderBy: orderEvents.id },
+  refunds: { orderBy: refunds.createdAt },
+  notes: { orderBy: notes.id },
+  reviews: true,
+} as const;
+
+function withSellerId(order: Omit<FullOrder, 'sellerId'>): FullOrder {
+  return { ...order, sellerId: order.shop.ownerId };
+}
+
 export async function findFullOrder(
   database: Queryable,
   orderId: string,
 ): Promise<FullOrder | undefined> {
-  const { items } = await listOrders(database, eq(orders.id, orderId), newestFirst(orders), {
-    limit: 1,
-  });
-  return items[0];
+  const order = await builtOnce(database, 'order', () =>
+    database.query.orders.findFirst({
+      where: eq(orders.id, sql.placeholder('orderId')),
+      with: parts,
+    }),
+  ).execute({ orderId });
+  return order && withSellerId(order);
 }
 
 export function listOrdersByReference(
@@ -80,19 +97,7 @@ async function listOrders(
     where: and(filter, afterCursor(ordering, query)),
     orderBy: inOrder(ordering),
     limit: query.limit + 1,
-    with: {
-      shop: { columns: { ownerId: true, contact: true } },
-      items: { orderBy: orderItems.position, with: { product: { columns: { stock: true } } } },
-      events: { orderBy: orderEvents.id },
-      refunds: { orderBy: refunds.createdAt },
-      notes: { orderBy: notes.id },
-      reviews: true,
-    },
+    with: parts,
   });
-  const fullOrders = rows.map(({ shop, ...order }) => ({
-    ...order,
-    sellerId: shop.ownerId,
-    shopContact: shop.contact,
-  }));
-  return toPage(fullOrders, query, (order) => order.createdAt);
+  return toPage(rows.map(withSellerId), query, (order) => order.createdAt);
 }

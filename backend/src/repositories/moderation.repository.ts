@@ -1,5 +1,6 @@
 import type { QueueCounts } from '@yedina/contract/moderation';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable, Transaction } from '../db/database';
 import { decisions, type NewDecision } from '../db/moderation.schema';
 import { orders } from '../db/order.schema';
@@ -24,16 +25,22 @@ export async function insertDecision(
 }
 
 export async function countQueues(database: Queryable): Promise<QueueCounts> {
+  // Counting a whole backlog would slow down as it grew, for a badge that shows "99+".
+  const count = (table: PgTable, filter: SQL | undefined): SQL<number> =>
+    sql`(select count(*) from (select from ${table} where ${filter} limit 100) as waiting)`.mapWith(
+      Number,
+    );
+
   const counts = {
-    shops: database.$count(shops, shopQueues.shops),
-    'shop-changes': database.$count(shops, shopQueues['shop-changes']),
-    'suspended-shops': database.$count(shops, shopQueues['suspended-shops']),
-    problems: database.$count(orders, orderQueues.problems),
-    transfers: database.$count(orders, orderQueues.transfers),
-    payouts: database.$count(payouts, isPendingPayout),
-    refunds: database.$count(refunds, isDueByHand),
-    reviews: database.$count(reviews, isReported),
-    'hidden-products': database.$count(products, isHiddenByModerator),
+    shops: count(shops, shopQueues.shops),
+    'shop-changes': count(shops, shopQueues['shop-changes']),
+    'suspended-shops': count(shops, shopQueues['suspended-shops']),
+    problems: count(orders, orderQueues.problems),
+    transfers: count(orders, orderQueues.transfers),
+    payouts: count(payouts, isPendingPayout),
+    refunds: count(refunds, isDueByHand),
+    reviews: count(reviews, isReported),
+    'hidden-products': count(products, isHiddenByModerator),
   };
   return onlyRow(await database.select(counts).from(sql`(select) as one_row`));
 }

@@ -1,6 +1,6 @@
 import { idSchema } from '@yedina/contract/fields';
 import type { Page, PageQuery } from '@yedina/contract/page';
-import { asc, desc, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { parseInput } from '../errors/parse-input';
@@ -41,17 +41,30 @@ const cursorSchema = z.object({
     ),
 });
 
-export function afterCursor(
-  { column, id, direction }: Ordering,
-  query: PageQuery,
-): SQL | undefined {
+interface Place {
+  place: Date | number | Placeholder;
+  lastId: string | Placeholder;
+}
+
+function isByTime({ column }: Ordering): boolean {
+  return 'dataType' in column && column.dataType === 'date';
+}
+
+export function readCursor(ordering: Ordering, query: PageQuery): Place | undefined {
   if (!query.cursor) return undefined;
   const [place, lastId] = parseInput(cursorSchema, query).cursor;
-  const value =
-    'dataType' in column && column.dataType === 'date'
-      ? sql`${new Date(place)}::timestamptz`
-      : sql`${place}::bigint`;
-  return sql`(${column}, ${id}) ${direction === 'asc' ? sql`>` : sql`<`} (${value}, ${lastId}::uuid)`;
+  return { place: isByTime(ordering) ? new Date(place) : place, lastId };
+}
+
+export function afterPlace(ordering: Ordering, { place, lastId }: Place): SQL {
+  const type = isByTime(ordering) ? sql`timestamptz` : sql`bigint`;
+  const isPast = ordering.direction === 'asc' ? sql`>` : sql`<`;
+  return sql`(${ordering.column}, ${ordering.id}) ${isPast} (${place}::${type}, ${lastId}::uuid)`;
+}
+
+export function afterCursor(ordering: Ordering, query: PageQuery): SQL | undefined {
+  const place = readCursor(ordering, query);
+  return place && afterPlace(ordering, place);
 }
 
 /** Takes up to one row more than the limit, which shows whether a next page exists. */

@@ -1,16 +1,17 @@
 import type { Page, PageQuery } from '@yedina/contract/page';
 import type { Product } from '@yedina/contract/product';
-import { and, eq, getTableColumns, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
 import { products, type ProductRow } from '../db/product.schema';
 import { shops } from '../db/shop.schema';
+import { builtOnce } from './built-once';
 import { afterCursor, inOrder, newestFirst, toPage, type Ordering } from './paging';
 import { onlyRow } from './rows';
 
 export type ProductWithShop = Omit<ProductRow, 'titleWords' | 'allWords'> & Pick<Product, 'shop'>;
 
 const { titleWords, allWords, ...shownColumns } = getTableColumns(products);
-export const productWithShopColumns = {
+const productWithShopColumns = {
   ...shownColumns,
   shop: {
     ownerId: shops.ownerId,
@@ -22,7 +23,6 @@ export const productWithShopColumns = {
   },
 };
 
-export const isOnSale = and(eq(products.status, 'published'), eq(shops.status, 'verified'));
 export const isHiddenByModerator = isNotNull(products.hiddenReason);
 
 export async function insertProduct(
@@ -44,11 +44,13 @@ export async function findProduct(
   database: Queryable,
   productId: string,
 ): Promise<ProductWithShop | undefined> {
-  const [product] = await database
-    .select(productWithShopColumns)
-    .from(products)
-    .innerJoin(shops, eq(shops.id, products.shopId))
-    .where(eq(products.id, productId));
+  const [product] = await builtOnce(database, 'product', () =>
+    database
+      .select(productWithShopColumns)
+      .from(products)
+      .innerJoin(shops, eq(shops.id, products.shopId))
+      .where(eq(products.id, sql.placeholder('productId'))),
+  ).execute({ productId });
   return product;
 }
 
@@ -80,39 +82,33 @@ export function lockProductsOfShop(
     .for('no key update');
 }
 
-export async function listOwnProducts(
+export function listOwnProducts(
   database: Queryable,
   ownerId: string,
   query: PageQuery,
 ): Promise<Page<ProductWithShop>> {
-  const rows = await selectProducts(
-    database,
-    eq(shops.ownerId, ownerId),
-    newestFirst(products),
-    query,
-  );
-  return toPage(rows, query, (product) => product.createdAt);
+  return listProducts(database, eq(shops.ownerId, ownerId), query);
 }
 
-export async function listHiddenProducts(
+export function listHiddenProducts(
   database: Queryable,
   query: PageQuery,
 ): Promise<Page<ProductWithShop>> {
-  const rows = await selectProducts(database, isHiddenByModerator, newestFirst(products), query);
-  return toPage(rows, query, (product) => product.createdAt);
+  return listProducts(database, isHiddenByModerator, query);
 }
 
-export function selectProducts(
+async function listProducts(
   database: Queryable,
-  filter: SQL | undefined,
-  ordering: Ordering,
+  filter: SQL,
   query: PageQuery,
-): Promise<ProductWithShop[]> {
-  return database
+): Promise<Page<ProductWithShop>> {
+  const ordering = newestFirst(products);
+  const rows = await database
     .select(productWithShopColumns)
     .from(products)
     .innerJoin(shops, eq(shops.id, products.shopId))
     .where(and(filter, afterCursor(ordering, query)))
     .orderBy(...inOrder(ordering))
     .limit(query.limit + 1);
+  return toPage(rows, query, (product) => product.createdAt);
 }

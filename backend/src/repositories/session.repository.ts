@@ -1,8 +1,9 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { sessions } from '../db/session.schema';
 import { shops } from '../db/shop.schema';
 import { users } from '../db/user.schema';
+import { builtOnce } from './built-once';
 import { accountColumns, type Account } from './user.repository';
 
 export async function insertSession(
@@ -17,12 +18,19 @@ export async function findSessionAccount(
   tokenHash: string,
   now: Date,
 ): Promise<Account | undefined> {
-  const [account] = await database
-    .select(accountColumns)
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(shops, eq(shops.ownerId, users.id))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
+  const [account] = await builtOnce(database, 'session', () =>
+    database
+      .select(accountColumns)
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .leftJoin(shops, eq(shops.ownerId, users.id))
+      .where(
+        and(
+          eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+          gt(sessions.expiresAt, sql.placeholder('now')),
+        ),
+      ),
+  ).execute({ tokenHash, now });
   return account;
 }
 

@@ -10,7 +10,7 @@ import {
 } from '../repositories/favourite.repository';
 import { readProduct } from '../services/product.service';
 import { mapPage } from '../views/page.view';
-import { toProduct } from '../views/product.view';
+import { toProductSummary } from '../views/product.view';
 import { idOf, pageQueryOf } from './request';
 
 export function addFavouriteRoutes(router: Router, dependencies: Dependencies): void {
@@ -18,7 +18,7 @@ export function addFavouriteRoutes(router: Router, dependencies: Dependencies): 
 
   router.get('/me/favourites', async (request, response) => {
     const page = await listFavourites(database, signedInUser(request).id, pageQueryOf(request));
-    response.json(mapPage(page, toProduct));
+    response.json(mapPage(page, toProductSummary));
   });
 
   router.get('/me/favourites/:id', async (request, response) => {

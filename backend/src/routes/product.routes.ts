@@ -17,13 +17,13 @@ import {
 } from '../services/product.service';
 import { searchCatalogue } from '../services/search.service';
 import { mapPage } from '../views/page.view';
-import { toProduct } from '../views/product.view';
+import { toProduct, toProductSummary } from '../views/product.view';
 import { asCreator, idOf, pageQueryOf } from './request';
 
 export function addProductRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/products', async (request, response) => {
     const query = parseInput(catalogueQuerySchema, request.query);
-    response.json(mapPage(await searchCatalogue(dependencies.database, query), toProduct));
+    response.json(mapPage(await searchCatalogue(dependencies.database, query), toProductSummary));
   });
 
   router.get('/products/:id', async (request, response) => {

@@ -3,12 +3,16 @@ import type { CatalogueQuery } from '@yedina/contract/product';
 import { z } from 'zod';
 import type { Queryable } from '../db/database';
 import { parseInput } from '../errors/parse-input';
-import { listCatalogue, type WordMatch } from '../repositories/catalogue.repository';
-import type { ProductWithShop } from '../repositories/product.repository';
+import {
+  listCatalogue,
+  type SummaryRow,
+  type WordMatch,
+} from '../repositories/catalogue.repository';
 import { findWordsNear } from '../repositories/vocabulary.repository';
-import { termsOf, toTsQuery } from '../search/query';
+import { termsOf, toTsQuery, type Term } from '../search/query';
 
-type Results = Page<ProductWithShop>;
+type Results = Page<SummaryRow>;
+type Words = Omit<WordMatch, 'within'>;
 
 /** A search's cursor: which spelling it went on with, in which part of the text, and how far. */
 const cursorSchema = z.object({
@@ -29,7 +33,7 @@ export async function searchCatalogue(
 
   const [spelling, part, cursor] = parseInput(cursorSchema, { cursor: query.cursor ?? '' }).cursor;
   if (spelling === 'typed') {
-    const results = await titlesFirst(database, { ...query, cursor }, toTsQuery(terms), part);
+    const results = await titlesFirst(database, { ...query, cursor }, wordsOf(terms), part);
     if (results.items.length > 0 || query.cursor) return marked('typed', results);
   }
   const nearWords = await findWordsNear(
@@ -38,19 +42,23 @@ export async function searchCatalogue(
   );
   return marked(
     'corrected',
-    await titlesFirst(database, { ...query, cursor }, toTsQuery(terms, nearWords), part),
+    await titlesFirst(database, { ...query, cursor }, wordsOf(terms, nearWords), part),
   );
+}
+
+function wordsOf(terms: Term[], nearWords?: string[]): Words {
+  return { tsQuery: toTsQuery(terms, nearWords), termCount: terms.length };
 }
 
 /** Two plain lists end to end, since ranking every match slows down as the catalogue grows. */
 async function titlesFirst(
   database: Queryable,
   query: CatalogueQuery,
-  tsQuery: string,
+  words: Words,
   part: 'title' | 'rest',
 ): Promise<Results> {
   const list = (within: WordMatch['within'], page = query): Promise<Results> =>
-    listCatalogue(database, page, { tsQuery, within });
+    listCatalogue(database, page, { ...words, within });
   if (query.sort) return marked('rest', await list('anything'));
   if (part === 'rest') return marked('rest', await list('the rest'));
 

@@ -19,7 +19,7 @@ export function toOrder(order: FullOrder, viewer: Account, now: Date): Order {
     buyerId: order.buyerId,
     shopId: order.shopId,
     shopName: order.shopName,
-    shopContact: party === 'moderator' ? order.shopContact : null,
+    shopContact: party === 'moderator' ? order.shop.contact : null,
     party,
     actions: allowedActions(orderMoves, factsOf(order, now), party),
     items: order.items.map(toItem),

@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { Favourite, Product } from '@yedina/contract/product';
+import type { Favourite, ProductSummary } from '@yedina/contract/product';
 import { useRuntime, useUser } from '../providers/runtime-context';
 import { fetchFavourite, fetchFavourites, setFavourite } from '../services/favourites';
 import { usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
 
-export function useFavourites(): PagedQuery<Product> {
+export function useFavourites(): PagedQuery<ProductSummary> {
   const { api } = useRuntime();
   return usePagedQuery(['favourites'], (cursor) => fetchFavourites(api, cursor));
 }

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import type { Product } from '@yedina/contract/product';
+import { type Product, type ProductSummary } from '@yedina/contract/product';
 import { useRuntime } from '../providers/runtime-context';
 import {
   fetchCatalogue,
@@ -11,7 +11,7 @@ import {
 import { useCopyFromLists } from './list-copies';
 import { useIsOnline, usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
 
-export function useCatalogue(filter: CatalogueFilter): PagedQuery<Product> {
+export function useCatalogue(filter: CatalogueFilter): PagedQuery<ProductSummary> {
   const { api } = useRuntime();
   // The grid stays put between keystrokes. Offline, old results would pass for the answer.
   return usePagedQuery(['catalogue', filter], (cursor) => fetchCatalogue(api, filter, cursor), {
@@ -24,7 +24,14 @@ export function useOwnProducts(): PagedQuery<Product> {
   return usePagedQuery(['own-products'], (cursor) => fetchOwnProducts(api, cursor));
 }
 
-const productLists = ['catalogue', 'own-products', 'favourites'];
+const summaryLists = ['catalogue', 'favourites'];
+
+/** What a list already knows of a product, for its page to paint while the rest arrives. */
+export function useListedProduct(productId: string): ProductSummary | undefined {
+  return useCopyFromLists<ProductSummary>(summaryLists, productId)?.initialData;
+}
+
+const productLists = ['own-products'];
 
 export function useProduct(productId: string): UseQueryResult<Product> {
   const { api } = useRuntime();

@@ -1,10 +1,10 @@
 import type { Page } from '@yedina/contract/page';
-import { favouriteSchema, type Favourite, type Product } from '@yedina/contract/product';
+import { favouriteSchema, type Favourite, type ProductSummary } from '@yedina/contract/product';
 import type { Api } from './api';
-import { productPageSchema } from './products';
+import { summaryPageSchema } from './products';
 
-export function fetchFavourites(api: Api, cursor?: string): Promise<Page<Product>> {
-  return api.get(productPageSchema, '/me/favourites', { cursor });
+export function fetchFavourites(api: Api, cursor?: string): Promise<Page<ProductSummary>> {
+  return api.get(summaryPageSchema, '/me/favourites', { cursor });
 }
 
 export function fetchFavourite(api: Api, productId: string): Promise<Favourite> {

@@ -1,13 +1,16 @@
 import { pageSchema, type Page } from '@yedina/contract/page';
 import {
   productSchema,
+  productSummarySchema,
   type CatalogueQuery,
   type Product,
   type ProductChanges,
   type ProductDetails,
+  type ProductSummary,
 } from '@yedina/contract/product';
 import type { Api } from './api';
 
+export const summaryPageSchema = pageSchema(productSummarySchema);
 export const productPageSchema = pageSchema(productSchema);
 
 export type CatalogueFilter = Partial<Omit<CatalogueQuery, 'cursor'>>;
@@ -16,8 +19,8 @@ export function fetchCatalogue(
   api: Api,
   filter: CatalogueFilter,
   cursor?: string,
-): Promise<Page<Product>> {
-  return api.get(productPageSchema, '/products', { ...filter, cursor });
+): Promise<Page<ProductSummary>> {
+  return api.get(summaryPageSchema, '/products', { ...filter, cursor });
 }
 
 export function fetchOwnProducts(api: Api, cursor?: string): Promise<Page<Product>> {

@@ -58,7 +58,7 @@ const useStyles = themedStyles(({ colours, borderWidth }) => ({
   filled: { backgroundColor: colours.inset, borderWidth, borderColor: colours.cardBorder },
   active: { backgroundColor: colours.bronze, borderColor: colours.bronze },
   disabled: { backgroundColor: 'transparent', borderStyle: 'dashed' },
-  corner: { position: 'absolute', top: 0, end: 0 },
+  corner: { position: 'absolute', top: -2, end: -4 },
   badge: {
     minWidth: 22,
     paddingHorizontal: 6,

@@ -13,7 +13,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { useSpokenForm } from '../../hooks/feedback';
-import { useDevice } from '../../providers/runtime-context';
+import { useRuntime } from '../../providers/runtime-context';
 import { useTheme } from '../../theme/styles';
 import { FocusMemory } from '../layout/focus-memory';
 
@@ -43,7 +43,7 @@ export function Tappable({
   style,
   ...pressable
 }: TappableProps): ReactNode {
-  const { haptics } = useDevice();
+  const { device, toast } = useRuntime();
   const { target } = useTheme();
   const lastUsedRef = use(FocusMemory);
   const view = useRef<HostInstance>(null);
@@ -56,7 +56,9 @@ export function Tappable({
 
   function press(): void {
     if (lastUsedRef) lastUsedRef.current = view.current;
-    haptics.tap();
+    device.haptics.tap();
+    // The user has moved on, so the last confirmation gets out of the way.
+    toast.setState({ text: null });
     onPress();
   }
 

@@ -15,6 +15,11 @@ type QueryState = Pick<UseQueryResult, 'error' | 'fetchStatus' | 'isRefetchError
   refetch(): Promise<unknown>;
 };
 
+/** An old copy is better than nothing, unless the server says that the thing is gone. */
+export function isGone(query: QueryState): boolean {
+  return refusalCodeOf(query.error) === 'not_found';
+}
+
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
   skeleton?: SkeletonShape;
@@ -27,8 +32,7 @@ export function Loaded<Data>({
   skeleton = 'cards',
   children,
 }: LoadedProps<Data>): ReactNode {
-  // An old copy is better than nothing, unless the server says that the thing is gone.
-  if (query.data === undefined || refusalCodeOf(query.error) === 'not_found') {
+  if (query.data === undefined || isGone(query)) {
     return (
       <Body>
         <NoData query={query} skeleton={skeleton} />

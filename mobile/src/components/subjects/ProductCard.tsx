@@ -1,5 +1,5 @@
 import { formatMoney } from '@yedina/contract/money';
-import type { Product } from '@yedina/contract/product';
+import type { ProductSummary } from '@yedina/contract/product';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +14,11 @@ import { Photo } from '../pictures/Photo';
 import { Rating, useRatingLabel } from '../text/Rating';
 import { Text } from '../text/Text';
 
-export const ProductCard = memo(function ProductCard({ product }: { product: Product }): ReactNode {
+export const ProductCard = memo(function ProductCard({
+  product,
+}: {
+  product: ProductSummary;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const stack = useStack();
@@ -23,7 +27,7 @@ export const ProductCard = memo(function ProductCard({ product }: { product: Pro
   const label = phrase(
     product.title,
     price,
-    t('market.madeBy', { shop: product.shop.name }),
+    t('market.madeBy', { shop: product.shopName }),
     useRatingLabel(product),
     soldOut,
   );
@@ -45,7 +49,7 @@ export const ProductCard = memo(function ProductCard({ product }: { product: Pro
       <Stack gap={4} style={styles.words}>
         <Stack gap={0}>
           <Text variant="small" tone="soft" lines={1}>
-            {product.shop.name}
+            {product.shopName}
           </Text>
           <Text lines={2}>{product.title}</Text>
         </Stack>

@@ -1,4 +1,4 @@
-import type { Product } from '@yedina/contract/product';
+import type { ProductSummary } from '@yedina/contract/product';
 import type { ReactNode } from 'react';
 import type { PagedQuery } from '../../hooks/queries';
 import { useIsCramped } from '../../theme/styles';
@@ -6,7 +6,7 @@ import { PagedList } from '../layout/PagedList';
 import { ProductCard } from './ProductCard';
 
 export function ProductGrid(list: {
-  query: PagedQuery<Product>;
+  query: PagedQuery<ProductSummary>;
   header?: ReactNode;
   empty: ReactNode;
 }): ReactNode {

@@ -20,8 +20,12 @@ interface MoneyLineProps {
 /** A label and its amount, which a screen reader hears together. */
 export function MoneyLine({ label, millimes, isTotal }: MoneyLineProps): ReactNode {
   return (
-    <Row accessible isSpread wraps gap={4}>
-      <Text variant={isTotal ? 'strong' : 'body'} tone={isTotal ? 'ink' : 'soft'}>
+    <Row accessible isSpread wraps gap={8}>
+      <Text
+        variant={isTotal ? 'strong' : 'body'}
+        tone={isTotal ? 'ink' : 'soft'}
+        style={{ flexGrow: 1, flexBasis: '40%' }}
+      >
         {label}
       </Text>
       <Money millimes={millimes} variant={isTotal ? 'lead' : 'body'} />

@@ -27,7 +27,7 @@ export const checkout = {
   },
   submit_online: {
     fr: 'Payer {{total, money}}',
-    ar: 'دفع {{total, money}}',
+    ar: 'ادفع {{total, money}}',
     en: 'Pay {{total, money}}',
   },
   submit_transfer: {

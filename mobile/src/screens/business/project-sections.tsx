@@ -53,7 +53,7 @@ export function PriceCard({
   const excess = (quoteMillimes ?? 0) - budgetMillimes;
 
   const price = (label: string, millimes: number, tone: 'ink' | 'bronze'): ReactNode => (
-    <Stack accessible gap={0} style={{ flexGrow: 1, flexBasis: 150 }}>
+    <Stack accessible gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
       <Text variant="label" tone="soft">
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import { sorts, type Product } from '@yedina/contract/product';
+import { sorts } from '@yedina/contract/product';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
@@ -48,7 +48,7 @@ function Catalogue({ onStartAfresh }: { onStartAfresh: () => void }): ReactNode 
   const isNarrowed = Boolean(filter.q ?? filter.category);
   const query = useCatalogue(isNarrowed ? filter : {});
   const categories = [{ value: undefined, label: t('market.everything') }, ...useCategoryChoices()];
-  useResultAnnouncement<Product>(isNarrowed ? query : null);
+  useResultAnnouncement(isNarrowed ? query : null);
 
   const header = (
     <>

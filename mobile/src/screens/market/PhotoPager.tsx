@@ -1,4 +1,4 @@
-import type { Product } from '@yedina/contract/product';
+import type { ProductSummary } from '@yedina/contract/product';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tappable } from '../../components/controls/Tappable';
@@ -6,7 +6,11 @@ import { Pager } from '../../components/pictures/Pager';
 import { Photo } from '../../components/pictures/Photo';
 import { useStack } from '../../navigation/hooks';
 
-export function PhotoPager({ product: { photoKeys, title } }: { product: Product }): ReactNode {
+export function PhotoPager({
+  product: { photoKeys, title },
+}: {
+  product: ProductSummary;
+}): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
   return (

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { Body, Footer, Screen } from '../../components/layout/Screen';
-import { Loaded } from '../../components/states/Loaded';
+import { isGone, NoData, RefreshFailure } from '../../components/states/Loaded';
 import { CartButton } from '../../components/subjects/header-buttons';
 import { ShopCard } from '../../components/subjects/ShopCard';
 import { SectionHeading } from '../../components/text/SectionHeading';
 import { Text } from '../../components/text/Text';
-import { useProduct } from '../../hooks/products';
+import { useListedProduct, useProduct } from '../../hooks/products';
 import { useStack } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCart, useRuntime, useUser } from '../../providers/runtime-context';
@@ -17,45 +17,60 @@ import { addToCart } from '../../stores/cart.store';
 import { ProductModeration } from '../moderator/ProductModeration';
 import { FavouriteButton } from './FavouriteButton';
 import { PhotoPager } from './PhotoPager';
-import { LatestReviews, MoreFromShop, Summary } from './product-sections';
+import { Headline, LatestReviews, MoreFromShop } from './product-sections';
 
-export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): ReactNode {
+export function ProductScreen({ route }: ScreenProps<'Product'>): ReactNode {
   const { t } = useTranslation();
-  const query = useProduct(route.params.productId);
-  const isModerator = useUser()?.role === 'moderator';
+  const { productId } = route.params;
+  const query = useProduct(productId);
+  const listed = useListedProduct(productId);
+  const product = isGone(query) ? undefined : query.data;
+  const summary = isGone(query) ? undefined : (product ?? listed);
 
   return (
     <Screen
-      title={query.data?.shop.name ?? t('market.product')}
+      title={summary?.shopName ?? t('market.product')}
       actions={
         <>
-          <FavouriteButton productId={route.params.productId} />
+          <FavouriteButton productId={productId} />
           <CartButton />
         </>
       }
     >
-      <Loaded query={query} skeleton="photo">
-        {(product) => (
-          <>
-            <Body cover={<PhotoPager product={product} />} onRefresh={query.refetch}>
-              <Summary product={product} />
-              {product.description !== '' && <Text align="script">{product.description}</Text>}
-              {isModerator && <ProductModeration product={product} />}
-              <SectionHeading>{t('market.maker')}</SectionHeading>
-              <ShopCard
-                shop={product.shop}
-                onPress={() => navigation.push('Shop', { shopId: product.shopId })}
-              />
-              {product.ratingCount > 0 && <LatestReviews product={product} />}
-              <MoreFromShop product={product} />
-            </Body>
-            <Footer>
-              <MainAction product={product} />
-            </Footer>
-          </>
+      <Body cover={summary && <PhotoPager product={summary} />} onRefresh={query.refetch}>
+        {summary && <Headline summary={summary} product={product} />}
+        {product && <RefreshFailure query={query} />}
+        {product ? (
+          <Details product={product} />
+        ) : (
+          <NoData query={query} skeleton={summary ? 'cards' : 'photo'} />
         )}
-      </Loaded>
+      </Body>
+      {product && (
+        <Footer>
+          <MainAction product={product} />
+        </Footer>
+      )}
     </Screen>
+  );
+}
+
+function Details({ product }: { product: Product }): ReactNode {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const isModerator = useUser()?.role === 'moderator';
+  return (
+    <>
+      {product.description !== '' && <Text align="script">{product.description}</Text>}
+      {isModerator && <ProductModeration product={product} />}
+      <SectionHeading>{t('market.maker')}</SectionHeading>
+      <ShopCard
+        shop={product.shop}
+        onPress={() => stack.push('Shop', { shopId: product.shopId })}
+      />
+      {product.ratingCount > 0 && <LatestReviews product={product} />}
+      <MoreFromShop product={product} />
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { formatMoney } from '@yedina/contract/money';
-import type { Product } from '@yedina/contract/product';
+import { type Product, type ProductSummary } from '@yedina/contract/product';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,26 +21,33 @@ import { useLocale } from '../../providers/runtime-context';
 import { useIsCramped } from '../../theme/styles';
 import { cardGap } from '../../theme/theme';
 
-export function Summary({ product }: { product: Product }): ReactNode {
+/** `product` is missing until the server answers. The list's `summary` is enough to begin with. */
+export function Headline({
+  summary,
+  product,
+}: {
+  summary: ProductSummary;
+  product?: Product;
+}): ReactNode {
   const { t } = useTranslation();
-  const { title, stock, shop } = product;
-  const price = formatMoney(product.priceMillimes, useLocale());
+  const { title, stock, shopName } = summary;
+  const price = formatMoney(summary.priceMillimes, useLocale());
   const availability = stock === 0 ? t('market.soldOut') : t('market.inStock', { stock });
-  const shipping = describeShipping(shop.shippingMillimes, t);
+  const shipping = product && describeShipping(product.shop.shippingMillimes, t);
   const spoken = sentences(
     title,
     price,
     availability,
     shipping,
-    product.description,
-    t('market.madeBy', { shop: shop.name }),
-    useRatingLabel(product),
+    product?.description,
+    t('market.madeBy', { shop: shopName }),
+    useRatingLabel(summary),
   );
 
   return (
     <Stack gap={8}>
       <Text variant="label" tone="bronze">
-        {t(`categories.${product.category}`)}
+        {t(`categories.${summary.category}`)}
       </Text>
       <Row alignsTops>
         <Stack grows>
@@ -48,9 +55,9 @@ export function Summary({ product }: { product: Product }): ReactNode {
             {title}
           </Text>
         </Stack>
-        <ReadAloud text={spoken} />
+        {product && <ReadAloud text={spoken} />}
       </Row>
-      <Rating of={product} />
+      <Rating of={summary} />
       <Text variant="figure">{price}</Text>
       <Row wraps gap={8}>
         <StatusPill
@@ -58,7 +65,7 @@ export function Summary({ product }: { product: Product }): ReactNode {
           tone={stock === 0 ? 'error' : 'success'}
           label={availability}
         />
-        <StatusPill icon="truck" tone="soft" label={shipping} />
+        {shipping && <StatusPill icon="truck" tone="soft" label={shipping} />}
       </Row>
     </Stack>
   );
