@@ -1,5 +1,15 @@
 import { inboxItemSchema, type InboxItem } from '@yedina/contract/inbox';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationResponse,
+} from 'expo-notifications';
 
 /** Notifications that the app raises on the phone itself, with no server involved. */
 export interface Alerts {
@@ -11,7 +21,7 @@ export interface Alerts {
 
 const channelId = 'inbox';
 
-Notifications.setNotificationHandler({
+setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
@@ -23,17 +33,17 @@ Notifications.setNotificationHandler({
 export const alerts: Alerts = {
   async requestPermission(channelName) {
     // Android 13 shows its prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync(channelId, {
+    await setNotificationChannelAsync(channelId, {
       name: channelName,
-      importance: Notifications.AndroidImportance.HIGH,
+      importance: AndroidImportance.HIGH,
       enableVibrate: true,
     });
-    const { granted } = await Notifications.requestPermissionsAsync();
+    const { granted } = await requestPermissionsAsync();
     return granted;
   },
 
   async show(item) {
-    await Notifications.scheduleNotificationAsync({
+    await scheduleNotificationAsync({
       identifier: item.id,
       content: { body: item.text, data: item },
       trigger: { channelId },
@@ -41,15 +51,15 @@ export const alerts: Alerts = {
   },
 
   onTap(listener) {
-    function receive(response: Notifications.NotificationResponse | null): void {
+    function receive(response: NotificationResponse | null): void {
       const item = inboxItemSchema.safeParse(response?.notification.request.content.data).data;
       if (!item) return;
-      Notifications.clearLastNotificationResponse();
+      clearLastNotificationResponse();
       listener(item);
     }
     // The tap that launched the app came before anyone listened.
-    receive(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(receive);
+    receive(getLastNotificationResponse());
+    const subscription = addNotificationResponseReceivedListener(receive);
     return () => subscription.remove();
   },
 };

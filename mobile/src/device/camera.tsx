@@ -31,7 +31,8 @@ function Viewfinder({ ref, onReady, onFailure }: ViewfinderProps): ReactNode {
   useImperativeHandle(ref, () => ({
     async takePhoto(): Promise<string> {
       if (!view.current) throw new Error('The camera has closed');
-      const { uri } = await view.current.takePictureAsync({ quality: 0.9 });
+      // Android would decode the whole photo just to turn it upright, which `photos.turn` does.
+      const { uri } = await view.current.takePictureAsync({ quality: 0.9, skipProcessing: true });
       return uri;
     },
   }));

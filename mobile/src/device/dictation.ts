@@ -33,19 +33,24 @@ const problems: Partial<Record<ExpoSpeechRecognitionErrorCode, DictationProblem>
 
 export const dictation: Dictation = {
   async listen(locale, onTranscript) {
-    if (!Recognizer.isRecognitionAvailable()) return 'unavailable';
+    // iOS would answer for the phone's language, not ours. It reports an error on starting instead.
+    if (Platform.OS === 'android' && !Recognizer.isRecognitionAvailable()) return 'unavailable';
     const { granted } = await Recognizer.requestPermissionsAsync();
     if (!granted) return 'denied';
 
     return new Promise((resolve) => {
+      let hasHeardWords = false;
       function finish(problem: DictationProblem | null): void {
         for (const subscription of subscriptions) subscription.remove();
         resolve(problem);
       }
       const subscriptions = [
         Recognizer.addListener('result', ({ results: [best] }) => {
-          if (best?.transcript) onTranscript(best.transcript);
+          if (!best?.transcript) return;
+          hasHeardWords = true;
+          onTranscript(best.transcript);
         }),
+        Recognizer.addListener('nomatch', () => finish(hasHeardWords ? null : 'silence')),
         Recognizer.addListener('error', ({ error }) =>
           finish(error === 'aborted' ? null : (problems[error] ?? 'unavailable')),
         ),

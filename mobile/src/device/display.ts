@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { I18nManager } from 'react-native';
+import { Appearance, I18nManager } from 'react-native';
 
 export interface Display {
   /** The phone's own languages, the favourite first. */
@@ -16,6 +16,9 @@ export interface Display {
   /** Until the function that it returns is called. */
   keepAwake(): () => void;
 }
+
+// In dark mode, Android would draw the text of its own pickers in white on our light fields.
+Appearance.setColorScheme('light');
 
 export const display: Display = {
   languages: getLocales().flatMap(({ languageCode }) => languageCode ?? []),

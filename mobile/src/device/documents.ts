@@ -26,8 +26,7 @@ export const documents: Documents = {
   async download(uri) {
     // The picker rejects when it is closed with no choice made.
     const folder = await Directory.pickDirectoryAsync().catch(() => null);
-    const pdf = new File(uri);
-    await folder?.createFile(pdf.name, mimeType).write(await pdf.bytes());
+    if (folder) await new File(uri).copy(folder, { overwrite: true });
     return folder !== null;
   },
 };

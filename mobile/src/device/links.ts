@@ -12,16 +12,31 @@ export interface Links {
   openPhoneSettings(): Promise<void>;
 }
 
+let launchLink: string | null = null;
+
 export const links: Links = {
   async openSignIn(url) {
     const result = await openAuthSessionAsync(url, appLinks.signInReturn);
     return result.type === 'success' ? result.url : null;
   },
-  launchLink: Linking.getInitialURL,
+  async launchLink() {
+    // `getInitialURL` misses a link that revives an app which Android had killed for its memory.
+    launchLink ??= Linking.getLinkingURL();
+    forgetLastLink();
+    return launchLink;
+  },
   onLink(listener) {
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      forgetLastLink();
+      listener(url);
+    });
     return () => subscription.remove();
   },
   openOutside: Linking.openURL,
   openPhoneSettings: Linking.openSettings,
 };
+
+/** The phone would hand it over again after the restart that a change of language needs. */
+function forgetLastLink(): void {
+  Linking.clearInitialURL();
+}

@@ -20,12 +20,15 @@ export interface CropArea {
 export interface Photos {
   /** Null if the user picks none. */
   pickFromLibrary(): Promise<string | null>;
-  /** A JPEG copy whose pixels are upright whatever its EXIF said, then turned clockwise. */
+  /** A JPEG copy of a workable size, upright whatever its EXIF said, then turned clockwise. */
   turn(uri: string, degrees: number): Promise<Picture>;
   /** A JPEG of one area. `quality` runs from 0 to 1. */
   crop(uri: string, area: CropArea, output: { width: number; quality: number }): Promise<Picture>;
   forgetDownloaded(): Promise<unknown>;
 }
+
+/** Decoded whole, a 50-megapixel photo takes 200 MB. This is twice the size that is uploaded. */
+const largestLoaded = { maxWidth: 3200, maxHeight: 3200 };
 
 export const photos: Photos = {
   async pickFromLibrary() {
@@ -33,7 +36,8 @@ export const photos: Photos = {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
     return assets?.[0]?.uri ?? null;
   },
-  turn: (uri, degrees) => saveAsJpeg(ImageManipulator.manipulate(uri).rotate(degrees), 0.92),
+  turn: (uri, degrees) =>
+    saveAsJpeg(ImageManipulator.manipulate(uri, largestLoaded).rotate(degrees), 0.92),
   crop: (uri, area, { width, quality }) =>
     saveAsJpeg(ImageManipulator.manipulate(uri).crop(area).resize({ width }), quality),
   forgetDownloaded: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
