@@ -8,6 +8,8 @@ const { shape } = environmentSchema;
 const devEnvironmentSchema = environmentSchema.extend({
   NODE_ENV: z.string().optional(),
   DATABASE_URL: shape.DATABASE_URL.default('postgres://postgres@localhost:5432/yedina_dev'),
+  /** `off` shows the app as it is on a server without a card processor. */
+  FAKE_GATEWAY: z.enum(['on', 'off']).default('on'),
   OPERATOR_NAME: z.string().default('Yedina Demo'),
   OPERATOR_CONTACT: z.string().default('contact@example.com'),
   PUBLIC_URL: shape.PUBLIC_URL.optional(),

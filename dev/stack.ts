@@ -38,6 +38,7 @@ export async function startStack(
   const real = await openDependencies({ ...environment, PUBLIC_URL: url });
   await migrateDatabase(real.database);
   const { fakes, dependencies } = await createFakes(real);
+  if (environment.FAKE_GATEWAY === 'off') dependencies.paymentGateway = null;
   app.use(
     '/dev',
     fakes.identity.routes,

@@ -11,7 +11,7 @@ await runEntry(async () => {
   const dependencies = await openDependencies(environment);
   collectDefaultMetrics({ register: dependencies.metrics });
   const server = await listen(environment.PORT, createApp(dependencies));
-  dependencies.logger.info({ port: environment.PORT }, 'The API is listening');
+  dependencies.logger.info({ address: server.address() }, 'The API is listening');
 
   await stopRequested();
   await closeServer(server);

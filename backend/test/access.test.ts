@@ -1,6 +1,7 @@
 import { verifiedSeller } from '@yedina/dev/scenarios/shops';
 import { expect, test } from 'vitest';
-import { admitted, anyone, buildWorld, call, registeredRoutes } from './support/route-table';
+import { admitted, anyone, registeredRoutes } from './support/route-table';
+import { buildWorld, call } from './support/route-world';
 import { itemsOf, startTestServer } from './support/server';
 
 const server = await startTestServer();

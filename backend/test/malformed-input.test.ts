@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { admitted, buildWorld, call } from './support/route-table';
+import { admitted } from './support/route-table';
+import { buildWorld, call } from './support/route-world';
 import { outcomeOf, startTestServer } from './support/server';
 
 const server = await startTestServer();

@@ -72,4 +72,3 @@ export type ShopChanges = z.infer<typeof shopChangesSchema>;
 
 /** Names the submission that the moderator read, so that a later edit is never verified unseen. */
 export const shopApprovalSchema = z.object({ submittedAt: timestampSchema.nullish() });
-export type ShopApproval = z.infer<typeof shopApprovalSchema>;

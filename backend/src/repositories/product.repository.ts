@@ -5,7 +5,7 @@ import type { Queryable, Transaction } from '../db/database';
 import { products, type ProductRow } from '../db/product.schema';
 import { shops } from '../db/shop.schema';
 import { builtOnce } from './built-once';
-import { afterCursor, inOrder, newestFirst, toPage, type Ordering } from './paging';
+import { afterCursor, inOrder, newestFirst, toPage } from './paging';
 import { onlyRow } from './rows';
 
 export type ProductWithShop = Omit<ProductRow, 'titleWords' | 'allWords'> & Pick<Product, 'shop'>;

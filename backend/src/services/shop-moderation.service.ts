@@ -1,5 +1,4 @@
 import type { PrivateShop } from '@yedina/contract/shop';
-import type { Transaction } from '../db/database';
 import type { NewDecision } from '../db/moderation.schema';
 import type { ShopRow } from '../db/shop.schema';
 import type { Dependencies } from '../dependencies';

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { uploadDraft } from '../flows/draft-upload';
 import { describeFailure } from '../lib/describe-failure';
 import { useRuntime } from '../providers/runtime-context';
-import { failureKindOf } from '../services/call-failure';
+import { failureKindOf, refusalCodeOf } from '../services/call-failure';
 import { changeDraft, type Draft } from '../stores/drafts.store';
 import { useIsOnline } from './queries';
 
@@ -29,9 +29,15 @@ export function useUploadDraft(): UseMutationResult<
   return useMutation({
     mutationFn: ({ draft, status }) => uploadDraft(runtime, draft, status),
     onSuccess: (product) => runtime.queryClient.setQueryData(['product', product.id], product),
-    // Only a lost network leaves a draft in the queue. Anything else needs the seller to look.
+
     onError: async (error, { draft }) => {
-      if (failureKindOf(error) === 'offline') return;
+      // These two mend themselves on the next try. Anything else needs the seller to look.
+      const hadOldUploads = draft.typed.photos.some(({ key, fileName }) => key && fileName);
+      if (
+        failureKindOf(error) === 'offline' ||
+        (refusalCodeOf(error) === 'photo_unknown' && hadOldUploads)
+      )
+        return;
       await changeDraft(runtime.drafts, draft.id, () => ({
         isQueued: false,
         refusal: describeFailure(error, t),

@@ -1,7 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Locale } from '@yedina/contract/locale';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sentences } from '../lib/sentences';
 import { useLocale, useRuntime } from '../providers/runtime-context';
+import { useDeviceTask } from './device-task';
 import { useSpokenForm } from './feedback';
 
 interface Reading {
@@ -15,25 +18,26 @@ interface Reading {
 /** Reads a text on request, and on arrival if the user set that. It stops on leaving the screen. */
 export function useReading(text: string, isSpokenAtOnce = false): Reading {
   const { voice, settings, device } = useRuntime();
+  const { t } = useTranslation();
   const locale = useLocale();
   const spoken = useSpokenForm();
   const isFocused = useIsFocused();
-  const [isReading, setIsReading] = useState(false);
-  const [missingVoice, setMissingVoice] = useState<Locale>();
   const hasArrived = useRef(false);
 
-  async function read(): Promise<void> {
-    setIsReading(true);
-    const [missing] = await voice.read(spoken(text), locale).finally(() => setIsReading(false));
-    setMissingVoice(missing);
-  }
+  const reading = useDeviceTask(async () => {
+    const [missing] = await voice.read(spoken(text), locale);
+    // Whoever asked to listen may not be able to read the dialog.
+    if (missing)
+      void voice.read(sentences(t(`voice.missing_${missing}`), t('voice.howToInstall')), locale);
+    return missing;
+  });
 
   const readOnArrival = useEffectEvent(async () => {
     if (hasArrived.current) return;
     hasArrived.current = true;
-    if (isSpokenAtOnce) return read();
+    if (isSpokenAtOnce) return reading.mutate();
     // A screen reader is already telling its user what is here.
-    if (settings.getState().autoSpeak && !(await device.screenReader.isOn())) await read();
+    if (settings.getState().autoSpeak && !(await device.screenReader.isOn())) reading.mutate();
   });
 
   useEffect(() => {
@@ -43,9 +47,9 @@ export function useReading(text: string, isSpokenAtOnce = false): Reading {
   }, [isFocused, voice]);
 
   return {
-    isReading,
-    missingVoice,
-    toggle: () => (isReading ? voice.stopReading() : void read()),
-    dismissProblem: () => setMissingVoice(undefined),
+    isReading: reading.isPending,
+    missingVoice: reading.data,
+    toggle: () => (reading.isPending ? voice.stopReading() : reading.mutate()),
+    dismissProblem: reading.reset,
   };
 }

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import { hashKey, type InfiniteData, type Query, type QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -74,8 +74,6 @@ function isWorthStoring({ queryKey: [subject], state }: Query): boolean {
 }
 
 function thatFit(queries: StoredQuery[]): StoredQuery[] {
-  const rank = ({ queryKey: [subject] }: StoredQuery): number =>
-    ownQueries.includes(String(subject)) ? 0 : 1;
   const byImportance = [...queries].sort(
     (first, second) =>
       rank(first) - rank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt,
@@ -90,6 +88,12 @@ function thatFit(queries: StoredQuery[]): StoredQuery[] {
     kept.push(trimmed);
   }
   return kept;
+}
+
+/** The user's own first. Then Home, without which no stored product could be reached. */
+function rank({ queryKey: [subject], queryHash }: StoredQuery): number {
+  if (ownQueries.includes(String(subject))) return 0;
+  return queryHash === hashKey(['catalogue', {}]) ? 1 : 2;
 }
 
 function trim(query: StoredQuery): StoredQuery {

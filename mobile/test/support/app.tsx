@@ -43,16 +43,16 @@ export async function launch(server, phone = createPhone()) {
 }
 
 /** As the system does: with no chance to write anything more. */
-export async function kill() {
+async function kill() {
   runningApp.isAlive = false;
   await cleanup();
 }
 
 /** Starts the app on a phone where this person signed in earlier. */
-export async function launchAs(person, phone = createPhone()) {
+export async function launchAs(person, phone = createPhone(), destination = null) {
   await kill();
   const { body: user } = await person.api.get('/me');
-  const state = { ...signedOut, token: person.session.token, user, ownerId: user.id };
+  const state = { ...signedOut, token: person.session.token, user, ownerId: user.id, destination };
   await phone.secrets.setItem('session', JSON.stringify({ state, version: 1 }));
   return launch(person.server, phone);
 }
@@ -61,4 +61,8 @@ export async function setAirplaneMode(phone, isOn) {
   phone.isConnected = !isOn;
   line.fault = () => (isOn ? 'before' : null);
   await act(() => phone.events.network.emit(!isOn));
+}
+
+export function untilCached(phone, text) {
+  return waitFor(() => expect(phone.storage.values.get('cache')).toContain(text));
 }

@@ -1,3 +1,5 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { launch } from './app';
 import { fill, pick, tap } from './user';
 
 export const typedAddress = {
@@ -47,4 +49,20 @@ export async function reachCheckout(productName = /^Tapis margoum/) {
 
 export function openOrder() {
   return tap('Orders', /^Tapis margoum/);
+}
+
+export async function scan(phone, text) {
+  await tap('Scan');
+  await screen.findByTestId('scanner', { includeHiddenElements: true });
+  await act(() => phone.events.scan.emit(text));
+}
+
+/** Also does the phone's part: it starts the app again, in the direction that was asked for. */
+export async function switchLanguage(server, phone, language) {
+  const { restart, setRightToLeft } = phone.display;
+  const restarts = restart.mock.calls.length;
+  await tap(language);
+  await waitFor(() => expect(restart).toHaveBeenCalledTimes(restarts + 1));
+  [phone.display.isRightToLeft] = setRightToLeft.mock.lastCall;
+  await launch(server, phone);
 }

@@ -4,8 +4,20 @@ import { request } from 'node:http';
 export const line = {
   /** "POST /orders" for each request that the app has made. */
   requests: [],
-  /** Gives `before`, `after` or `timeout` for a request that is to fail in that way. */
+  underWay: 0,
+  /** Gives `before`, `after`, `timeout` or `hang` for a request that is to fail in that way. */
   fault: (_request) => null,
+  failOnce(failing, fault, occurrence = 1) {
+    let seen = 0;
+    this.fault = (request) => request === failing && (seen += 1) === occurrence && fault;
+  },
+  /** Until the app has its answers, and they have led to no more requests. */
+  async untilQuiet() {
+    const { length } = this.requests;
+    const wasBusy = this.underWay > 0;
+    for (let turn = 0; turn < 10; turn += 1) await new Promise((resolve) => setTimeout(resolve, 5));
+    if (wasBusy || this.requests.length > length) await this.untilQuiet();
+  },
   reset() {
     this.requests = [];
     this.fault = () => null;
@@ -48,6 +60,9 @@ export class XMLHttpRequestOnNode {
     if (fault === 'before') return setImmediate(() => this.onerror());
     if (fault === 'timeout') return setImmediate(() => this.ontimeout());
 
+    if (fault === 'hang') return;
+
+    line.underWay += 1;
     request(
       this.url,
       { method: this.method, headers: this.headers, agent: false },
@@ -57,6 +72,7 @@ export class XMLHttpRequestOnNode {
         return fault === 'after' ? this.onerror() : this.onloadend();
       },
     )
+      .on('close', () => (line.underWay -= 1))
       .on('error', () => this.onerror())
       .end(body?.bytes ?? body ?? undefined);
   }

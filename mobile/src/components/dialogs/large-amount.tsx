@@ -1,7 +1,8 @@
-import { mayBeMeantInMillimes } from '@yedina/contract/money';
+import { formatAmount, mayBeMeantInMillimes, splitDinars } from '@yedina/contract/money';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { moneyInWords } from '../../lib/spoken-form';
+import { useLocale } from '../../providers/runtime-context';
 import { Button } from '../controls/Button';
 import { Text } from '../text/Text';
 import { Dialog } from './Dialog';
@@ -14,6 +15,7 @@ interface LargeAmountCheck {
 
 export function useLargeAmountCheck(): LargeAmountCheck {
   const { t } = useTranslation();
+  const locale = useLocale();
   const [doubt, setDoubt] = useState<{ amountMillimes: number; proceed: () => void } | null>(null);
 
   function goOn(): void {
@@ -31,7 +33,11 @@ export function useLargeAmountCheck(): LargeAmountCheck {
         onClose={() => setDoubt(null)}
       >
         <Text variant="lead">{moneyInWords(doubt.amountMillimes, t)}</Text>
-        <Text>{t('money.largeMessage', { smaller: Math.floor(doubt.amountMillimes / 1000) })}</Text>
+        <Text>
+          {t('money.largeMessage', {
+            smaller: formatAmount(splitDinars(doubt.amountMillimes).dinars, locale),
+          })}
+        </Text>
         <Button label={t('money.largeConfirm')} onPress={goOn} />
       </Dialog>
     ),

@@ -54,10 +54,11 @@ const useStyles = themedStyles(({ colours, borderWidth, target }) => ({
   },
   picker: {
     minHeight: target,
+    minWidth: target,
     borderWidth: 0,
     fontSize: 16,
     color: colours.ink,
     backgroundColor: 'transparent',
   },
-  item: { fontSize: 18, color: colours.ink },
+  item: { minHeight: target, minWidth: target, fontSize: 18, color: colours.ink },
 }));

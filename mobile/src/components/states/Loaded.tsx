@@ -72,13 +72,7 @@ export function NoData({
   return <FailedState error={query.error} onRetry={() => void query.refetch()} />;
 }
 
-export function FailedState({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}): ReactNode {
+function FailedState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   if (refusalCodeOf(error) === 'not_found') {
     return (
