@@ -52,6 +52,16 @@ export default defineConfig(
     rules: { 'max-lines': 'off', 'no-irregular-whitespace': 'off' },
   },
 
+  {
+    files: ['backend/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'database', property: 'transaction', message: 'Use inTransaction.' },
+      ],
+    },
+  },
+
   layer(['contract/src/**'], ['@yedina/backend', '@yedina/mobile', 'node:*']),
   layer(['backend/src/**'], ['@yedina/mobile']),
   backendLayer('routes', ['drizzle-orm']),

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { createApp } from '@yedina/backend/app';
 import { closeServer, listen } from '@yedina/backend/config/listen';
 import { openDependencies } from '@yedina/backend/config/production';
-import { migrateDatabase } from '@yedina/backend/db/database';
+import { migrateDatabase } from '@yedina/backend/db/migrations';
 import type { Dependencies } from '@yedina/backend/dependencies';
 import cors from 'cors';
 import express from 'express';

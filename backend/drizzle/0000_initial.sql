@@ -133,6 +133,7 @@ CREATE TABLE "orders" (
 	"status" "order_status" DEFAULT 'awaiting_payment' NOT NULL,
 	"address" jsonb,
 	"iban" text,
+	"refund_iban" text,
 	"payment_ref" text,
 	"project_id" uuid,
 	"qr_charge_id" uuid,
@@ -268,6 +269,7 @@ CREATE TABLE "refunds" (
 	"status" "refund_status" DEFAULT 'due' NOT NULL,
 	"is_by_hand" boolean NOT NULL,
 	"gateway_tries" integer DEFAULT 0 NOT NULL,
+	"was_asked_of_gateway" boolean DEFAULT false NOT NULL,
 	"next_try_at" timestamp (3) with time zone NOT NULL,
 	"iban" text,
 	"bank_reference" text,
@@ -427,6 +429,7 @@ CREATE INDEX "orders_by_project" ON "orders" USING btree ("project_id") WHERE "o
 CREATE INDEX "orders_by_buyer" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_shop" ON "orders" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_unpaid" ON "orders" USING btree ("created_at","id") WHERE "orders"."status" = 'awaiting_payment';--> statement-breakpoint
+CREATE INDEX "orders_unanswered" ON "orders" USING btree ("paid_at") WHERE "orders"."status" = 'paid';--> statement-breakpoint
 CREATE INDEX "orders_on_their_way" ON "orders" USING btree ("shipped_at") WHERE "orders"."status" = 'shipped';--> statement-breakpoint
 CREATE INDEX "orders_with_a_problem" ON "orders" USING btree ("created_at","id") WHERE "orders"."problem_reported_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_attempts_one_open" ON "payment_attempts" USING btree ("order_id") WHERE "payment_attempts"."status" = 'open';--> statement-breakpoint

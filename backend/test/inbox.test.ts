@@ -4,7 +4,7 @@ import { guest, signUp } from '@yedina/dev/scenarios/people';
 import { saleAt } from '@yedina/dev/scenarios/sales';
 import { runSweeps } from '@yedina/dev/scenarios/time';
 import { describe, expect, test } from 'vitest';
-import { itemsOf, startTestServer, times } from './support/server';
+import { itemsOf, outcomeOf, startTestServer, times } from './support/server';
 
 const server = await startTestServer();
 const unreadCount = async (person) => (await person.api.get('/inbox/unread')).body.count;
@@ -95,4 +95,12 @@ describe('push', () => {
     await nextUser.api.patch('/me').send({ pushToken: sale.pushToken }).expect(200);
     expect(await pushedAfterAcceptance(sale)).toEqual([]);
   });
+});
+
+test('several accounts can claim one push token at once', async () => {
+  const people = await times(6, () => signUp(server, 'shopper'));
+  const claims = people.map(({ api }) =>
+    outcomeOf(api.patch('/me').send({ pushToken: 'token-of-a-shared-phone' })),
+  );
+  expect(new Set(await Promise.all(claims))).toEqual(new Set(['200']));
 });

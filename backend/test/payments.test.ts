@@ -11,7 +11,7 @@ import { bringTo, saleAt } from '@yedina/dev/scenarios/sales';
 import { addProduct, readProduct, verifiedSeller } from '@yedina/dev/scenarios/shops';
 import { letTimePass, runSweeps } from '@yedina/dev/scenarios/time';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { itemsOf, outcomeOf, startTestServer, times } from './support/server';
+import { itemsOf, outcomeOf, queryRows, startTestServer, times } from './support/server';
 
 const server = await startTestServer();
 let buyer, seller, product, order;
@@ -198,4 +198,11 @@ describe('stock under pressure', () => {
     const paid = await Promise.all(placed.map((each) => payOnline(buyer, each)));
     expect(paid.map(({ status }) => status)).toEqual(Array(20).fill('paid'));
   });
+});
+
+test('a page that the gateway has long forgotten does not block the order', async () => {
+  await openPaymentPage(buyer, order);
+  await queryRows(server, "delete from fake_gateway.payments where status = 'pending'");
+  await letTimePass(server, { days: 1 });
+  expect(await payOnline(buyer, order)).toMatchObject({ status: 'paid' });
 });

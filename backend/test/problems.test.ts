@@ -3,7 +3,7 @@ import { signUp } from '@yedina/dev/scenarios/people';
 import { saleAt } from '@yedina/dev/scenarios/sales';
 import { readProduct } from '@yedina/dev/scenarios/shops';
 import { letTimePass } from '@yedina/dev/scenarios/time';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { idsOf, itemsOf, startTestServer } from './support/server';
 
 const server = await startTestServer();
@@ -34,6 +34,14 @@ test('closing the report lets delivery go ahead', async () => {
   expect(await readOrder(buyer, order)).toMatchObject({ status: 'delivered' });
 });
 
+test('closing a report after the 14 days delivers at once, before it can be reported again', async () => {
+  const { order } = await reportedSale('shipped');
+  await letTimePass(server, { days: 14 });
+  expect(await act(moderator, order, 'close-problem', { note: 'Signed for' })).toMatchObject({
+    status: 'delivered',
+  });
+});
+
 test('a parcel refunded as lost stays cancelled, with no payout and no stock returned', async () => {
   const { buyer, seller, product, order } = await reportedSale('shipped');
   await act(moderator, order, 'cancel', { reason: 'Lost by the carrier' });
@@ -62,4 +70,25 @@ test('the report of a missing transfer outlives the order’s cancellation', asy
 test('confirming the missing transfer closes its report', async () => {
   const { seller, order } = await reportedSale('awaiting_payment', { method: 'transfer' });
   expect(await act(seller, order, 'confirm-transfer')).toMatchObject({ hasOpenProblem: false });
+});
+
+describe('a paid order that its seller leaves unanswered', () => {
+  const unansweredQueue = () => idsOf(moderator.api.get('/moderation/unanswered-orders'));
+
+  test('reaches the moderator after 7 days, and not before', async () => {
+    const { order } = await saleAt(server, 'paid');
+    await letTimePass(server, { days: 6 });
+    expect(await unansweredQueue()).not.toContain(order.id);
+    await letTimePass(server, { days: 1 });
+    expect(await unansweredQueue()).toContain(order.id);
+  });
+
+  test('can then be refunded by the moderator', async () => {
+    const { order } = await saleAt(server, 'paid');
+    await letTimePass(server, { days: 7 });
+    expect(await act(moderator, order, 'cancel', { reason: 'No answer' })).toMatchObject({
+      status: 'cancelled',
+      refunds: [{ amountMillimes: 52_000 }],
+    });
+  });
 });

@@ -14,6 +14,9 @@ const settings = {
   OPERATOR_CONTACT: 'contact@yedina.example',
   METRICS_TOKEN: 'sixteen-or-more-characters',
   PORT: '0',
+  MEDIA_DIRECTORY: server.environment.MEDIA_DIRECTORY,
+  GOOGLE_CLIENT_ID: 'an-id',
+  GOOGLE_CLIENT_SECRET: 'a-secret',
 };
 
 async function startProduction() {
@@ -117,6 +120,21 @@ describe('a fault in the set-up is told in one line', () => {
     const { complaint } = await startEntry('backend/src/server.ts', { ...settings, DATABASE_URL })
       .ended;
     expect(complaint).toMatch(/^Cannot use PostgreSQL at .* set DATABASE_URL in \.env\.\n$/);
+  });
+
+  test('when the database has not been migrated', async () => {
+    const DATABASE_URL = new URL('/postgres', settings.DATABASE_URL).href;
+    const { complaint } = await startEntry('backend/src/server.ts', { ...settings, DATABASE_URL })
+      .ended;
+    expect(complaint).toBe('The database is not up to date. Run `npm run db:migrate`.\n');
+  });
+
+  test('when photos cannot be written', async () => {
+    const { complaint } = await startEntry('backend/src/server.ts', {
+      ...settings,
+      MEDIA_DIRECTORY: import.meta.filename,
+    }).ended;
+    expect(complaint).toMatch(/^Cannot write photos in .* Set MEDIA_DIRECTORY\.\n$/);
   });
 
   test('when the dev entry is started in production', async () => {

@@ -88,6 +88,14 @@ describe('a product hidden by a moderator', async () => {
     return product;
   }
 
+  test('shows its photo to its seller and to moderators alone', async () => {
+    const [key] = (await hiddenProduct()).photoKeys;
+    const outcomes = [guest(server), seller.api, moderator.api].map((api) =>
+      outcomeOf(api.get(`/media/${key}`)),
+    );
+    expect(await Promise.all(outcomes)).toEqual(['404 not_found', '200', '200']);
+  });
+
   test('leaves the catalogue', async () => {
     const product = await hiddenProduct();
     expect(await idsOf(guest(server).get('/products'))).not.toContain(product.id);

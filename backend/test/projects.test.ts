@@ -37,7 +37,7 @@ describe('sending a project', () => {
   });
 
   test('is refused to a shop that is not verified', async () => {
-    expect(await outcomeOf(send(await pendingSeller(server)))).toBe('422 shop_not_verified');
+    expect(await outcomeOf(send(await pendingSeller(server)))).toBe('422 shop_closed');
   });
 
   test('fixes the sender’s role', async () => {

@@ -8,7 +8,7 @@ import { guest, signUp } from '@yedina/dev/scenarios/people';
 import { openQrCharge, readQrCharge, scanQrCharge } from '@yedina/dev/scenarios/qr-charges';
 import { pendingSeller, ruleOnShop, verifiedSeller } from '@yedina/dev/scenarios/shops';
 import { letTimePass } from '@yedina/dev/scenarios/time';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { itemsOf, outcomeOf, startTestServer, times } from './support/server';
 
 const server = await startTestServer();
@@ -172,4 +172,10 @@ describe('the page behind the code', () => {
     server.clock.advance({ minutes: 11 });
     expect(await page()).toContain('This code has expired');
   });
+});
+
+test('the gateway is asked to stop taking money when the code expires', async () => {
+  const createPayment = vi.spyOn(server.gateway, 'createPayment');
+  await openPaymentPage(payer, await scanQrCharge(payer, charge));
+  expect(createPayment.mock.lastCall[0].expiresAt).toEqual(new Date(charge.expiresAt));
 });

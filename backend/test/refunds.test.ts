@@ -10,16 +10,17 @@ const moderator = await signUp(server, 'moderator');
 afterEach(() => vi.restoreAllMocks());
 
 async function refundedSale(method = 'online') {
-  await runSweeps(server);
+  // Clears whatever an earlier test left for the gateway.
+  await letTimePass(server, { minutes: 30 });
   const sale = await saleAt(server, 'rejected', { method });
   return { ...sale, refund: sale.order.refunds[0] };
 }
 
 const refundSeenBy = async (person, { order }) => (await readOrder(person, order)).refunds[0];
-const markSent = (person, { refund }) =>
-  person.api.post(`/refunds/${refund.id}/mark-sent`).send({ bankReference: 'VIR-77' });
-const giveIban = ({ buyer, refund }) =>
-  buyer.api.post(`/refunds/${refund.id}/give-iban`).send({ iban: '17000000000000000233' });
+const markSent = (person, { refund }, iban) =>
+  person.api.post(`/refunds/${refund.id}/mark-sent`).send({ bankReference: 'VIR-77', iban });
+const giveIban = ({ buyer, refund }, iban = '17000000000000000233') =>
+  buyer.api.post(`/refunds/${refund.id}/give-iban`).send({ iban });
 
 describe('online money', () => {
   test('goes back through the gateway', async () => {
@@ -55,6 +56,15 @@ describe('online money', () => {
     await letTimePass(server, { minutes: 30 });
     expect(refundPayment).toHaveBeenCalledOnce();
     expect(await refundSeenBy(sale.buyer, sale)).toMatchObject({ status: 'sent' });
+  });
+
+  test('is never handed to a moderator while the gateway may have refunded it', async () => {
+    const { refund } = await refundedSale();
+    server.gateway.faults.refund = 'loses-its-answer';
+    await runSweeps(server);
+    server.gateway.faults.outage = 'down';
+    for (let sweep = 0; sweep < 8; sweep += 1) await letTimePass(server, { minutes: 30 });
+    expect(await idsOf(moderator.api.get('/moderation/refunds'))).not.toContain(refund.id);
   });
 
   test('is refunded once by several workers at once', async () => {
@@ -122,6 +132,30 @@ describe('a transfer', () => {
     expect(await refundSeenBy(sale.buyer, sale)).toMatchObject({
       status: 'sent',
       bankReference: 'VIR-77',
+    });
+  });
+
+  test('hides the buyer’s account from the seller once it is sent', async () => {
+    const sale = await refundedSale('transfer');
+    await giveIban(sale);
+    await markSent(sale.seller, sale);
+    expect(await refundSeenBy(sale.seller, sale)).toMatchObject({ iban: null });
+  });
+
+  test('is asked of the seller once, though the buyer changes account', async () => {
+    const sale = await refundedSale('transfer');
+    await giveIban(sale);
+    await giveIban(sale, '08000000000000000161');
+    const kinds = (await itemsOf(sale.seller.api.get('/inbox'))).map(({ kind }) => kind);
+    expect(kinds.slice(0, 2)).toEqual(['refund_account_changed', 'refund_to_send']);
+  });
+
+  test('records the account that the seller paid, though the buyer has changed it since', async () => {
+    const sale = await refundedSale('transfer');
+    await giveIban(sale, '08000000000000000161');
+    await markSent(sale.seller, sale, 'TN5917000000000000000233');
+    expect(await refundSeenBy(sale.buyer, sale)).toMatchObject({
+      iban: 'TN5917000000000000000233',
     });
   });
 

@@ -4,6 +4,7 @@ import { personWith, signUp } from '@yedina/dev/scenarios/people';
 import { addProduct, verifiedSeller } from '@yedina/dev/scenarios/shops';
 import { runSweeps } from '@yedina/dev/scenarios/time';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { inTransaction } from '../src/db/transaction';
 import { faultsInTheBooks, paymentsNeverHeardOf, piecesAccountedFor } from './support/books';
 import { outcomeOf, queryRows, startTestServer, times } from './support/server';
 
@@ -78,6 +79,14 @@ describe('after two APIs and two workers have traded through a crash and cut con
   test('the stock is conserved', async () => {
     expect(await piecesAccountedFor(server, product)).toBe(stock);
   });
+});
+
+test('a connection that is cut as a transaction begins is not lost to the pool', async () => {
+  const { database } = server.dependencies;
+  const pool = database.$client;
+  pool.once('acquire', (connection) => void connection.end());
+  await expect(inTransaction(database, async () => {})).rejects.toThrow();
+  expect(pool.idleCount).toBe(pool.totalCount);
 });
 
 describe('while the gateway hangs', () => {

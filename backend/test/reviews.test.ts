@@ -79,6 +79,8 @@ test('a shop’s average spans its products, and each product keeps its own', as
 test.each([
   ['Amira ben Salah', 'Amira B.'],
   ['مريم الطرابلسي', 'مريم ط.'],
+  ['عبد الله الطرابلسي', 'عبد الله ط.'],
+  ['نور الدين بن علي', 'نور الدين ب.'],
   ['Nour', 'Nour'],
 ])('%s is shown as %s', async (name, authorName) => {
   const { seller, product } = await saleAt(server, 'paid');

@@ -1,5 +1,7 @@
+import { payOnline, placeOrder } from '@yedina/dev/scenarios/orders';
 import { personWith, signUp } from '@yedina/dev/scenarios/people';
-import { pendingSeller } from '@yedina/dev/scenarios/shops';
+import { namedBusiness } from '@yedina/dev/scenarios/projects';
+import { addProduct, pendingSeller, verifiedSeller } from '@yedina/dev/scenarios/shops';
 import { describe, expect, test } from 'vitest';
 import { makeModerator } from '../src/services/user.service';
 import { outcomeOf, startTestServer } from './support/server';
@@ -48,4 +50,14 @@ describe('the command that makes a moderator', () => {
     const seller = await pendingSeller(server);
     await expect(makeModerator(database, seller.id)).rejects.toThrow(/owns a shop/);
   });
+});
+
+test('a certificate fixes the role, even one changed before paying', async () => {
+  const business = await namedBusiness(server);
+  const order = await placeOrder(business, await addProduct(await verifiedSeller(server)));
+  await business.api.patch('/me').send({ role: 'shopper' }).expect(200);
+  await payOnline(business, order);
+  expect(await outcomeOf(business.api.patch('/me').send({ role: 'artisan' }))).toBe(
+    '422 role_locked',
+  );
 });

@@ -32,6 +32,11 @@ test.each([
   ['vowel marks and the article', 'فخار', 'الفَخّار'],
   ['the article on a word that begins like it', 'ألوان', 'بالألوان'],
   ['a joined "and"', 'عنبر', 'فضة وعنبر'],
+  ['a joined "with"', 'cuir', 'حقيبة بجلد الماعز'],
+  ['what is true of everything', 'tapis fait main', 'Tapis'],
+  ['what is true of everything', 'traditional handmade rug', 'Tapis'],
+  ['what is true of everything', 'زربية تونسية', 'Tapis'],
+  ['a name with a small word in it', 'sac à main', 'حقيبة'],
   ['ta marbuta', 'زربيه', 'زربية'],
   ['stretched letters', 'مرقوم', 'مـرڨـوم'],
   ['Arabic digits', '٢٧', 'Modèle 27'],
@@ -94,6 +99,16 @@ test('a near word is not offered when the typed one matches', async () => {
   await list('Poule');
   await list('Boule');
   expect(await titlesFor('poule')).toEqual(['Poule']);
+});
+
+test('a word of the glossary is not taken for a typo', async () => {
+  await list('Leather bag');
+  expect(await titlesFor('bague')).toEqual([]);
+});
+
+test('a word two slips away is not offered', async () => {
+  await list('Boule');
+  expect(await titlesFor('oublé')).toEqual([]);
 });
 
 test.each([1, 2, 3, 4])(

@@ -1,4 +1,6 @@
+import { placeOrder } from '@yedina/dev/scenarios/orders';
 import { guest, personWith } from '@yedina/dev/scenarios/people';
+import { addProduct, verifiedSeller } from '@yedina/dev/scenarios/shops';
 import { expect, test } from 'vitest';
 import { outcomeOf, queryRows, startTestServer } from './support/server';
 import { signInThroughProvider } from './support/sign-in';
@@ -8,17 +10,33 @@ const server = await startTestServer({
   OPERATOR_CONTACT: 'privacy@example.com',
 });
 
-/** Follows the page's button through the provider, as far as the question. */
-async function reachConfirmation(browser, login) {
+/** Follows the page's button through the provider, and gives the link that leads back. */
+async function returnLinkFor(browser, login) {
   const { headers } = await browser.get('/delete-account/google');
   const page = await fetch(headers.location, {
     method: 'POST',
     body: new URLSearchParams({ login }),
   });
-  return { ticket: new URL(page.url).searchParams.get('ticket'), iban: '' };
+  return page.url.replace(server.url, '');
 }
 
-const confirm = (browser, form) => browser.post('/delete-account').type('form').send(form);
+async function signIn(browser, login) {
+  const { text } = await browser.get(await returnLinkFor(browser, login)).redirects(1);
+  return text;
+}
+
+const confirm = (browser) => browser.post('/confirm-deletion').type('form').send({ iban: '' });
+
+test('the question names the account and what is open on it', async () => {
+  const user = personWith(
+    server,
+    await signInThroughProvider(server, 'google', { login: 'shopper' }),
+  );
+  await placeOrder(user, await addProduct(await verifiedSeller(server)));
+  const page = await signIn(guest(server), 'shopper');
+  expect(page).toContain(user.session.user.name);
+  expect(page).toContain('Unpaid orders, which will be cancelled: 1.');
+});
 
 test('an account can be deleted from a browser, without the app', async () => {
   const user = personWith(
@@ -26,7 +44,8 @@ test('an account can be deleted from a browser, without the app', async () => {
     await signInThroughProvider(server, 'google', { login: 'shopper' }),
   );
   const browser = guest(server);
-  await confirm(browser, await reachConfirmation(browser, 'shopper'));
+  await signIn(browser, 'shopper');
+  await confirm(browser);
   expect(await outcomeOf(user.api.get('/me'))).toBe('401 sign_in_needed');
 });
 
@@ -35,15 +54,15 @@ test('only the browser that signed in can confirm', async () => {
     server,
     await signInThroughProvider(server, 'google', { login: 'artisan' }),
   );
-  await confirm(guest(server), await reachConfirmation(guest(server), 'artisan'));
+  const otherBrowser = guest(server);
+  await otherBrowser.get(await returnLinkFor(guest(server), 'artisan'));
+  await confirm(otherBrowser);
   expect(await outcomeOf(user.api.get('/me'))).toBe('200');
 });
 
 test('someone with no account is not given one by asking to delete it', async () => {
   const before = await queryRows(server, 'select id from users');
-  const browser = guest(server);
-  const { text } = await confirm(browser, await reachConfirmation(browser, 'new'));
-  expect(text).toContain('Nothing was deleted');
+  expect(await signIn(guest(server), 'new')).toContain('Nothing was deleted');
   expect(await queryRows(server, 'select id from users')).toEqual(before);
 });
 

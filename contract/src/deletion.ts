@@ -7,6 +7,8 @@ export const recordKeepingYears = 10;
 export const openMattersSchema = z.object({
   unpaidOrders: z.int(),
   purchasesUnderWay: z.int(),
+  /** Those of the purchases that would need an account to be refunded to. */
+  transfersUnderWay: z.int(),
   salesToRefund: z.int(),
   openProjects: z.int(),
   /** Refunds that a person has to send to this user, and that have no account to go to. */

@@ -5,6 +5,7 @@ export const queues = [
   'shops',
   'shop-changes',
   'problems',
+  'unanswered-orders',
   'transfers',
   'payouts',
   'refunds',

@@ -41,7 +41,7 @@ export const orderDelaysInDays = {
 
 export interface OrderFacts {
   status: OrderStatus;
-  isPaidOnline: boolean;
+  isByCard: boolean;
   /** The buyer chose a transfer and nobody has recorded its arrival. */
   isTransferMissing: boolean;
   /** The seller has let the delay for answering go by. */
@@ -55,7 +55,7 @@ export const orderMoves: Move<OrderAction, OrderFacts>[] = [
     action: 'pay',
     by: ['buyer'],
     from: ['awaiting_payment'],
-    onlyIf: (order) => order.isPaidOnline,
+    onlyIf: (order) => order.isByCard,
   },
   {
     action: 'confirm-transfer',
@@ -88,7 +88,12 @@ export const orderMoves: Move<OrderAction, OrderFacts>[] = [
   },
 
   { action: 'cancel', by: ['buyer'], from: ['awaiting_payment'] },
-  { action: 'cancel', by: ['buyer'], from: ['paid'], onlyIf: (order) => order.isAnswerOverdue },
+  {
+    action: 'cancel',
+    by: ['buyer', 'moderator'],
+    from: ['paid'],
+    onlyIf: (order) => order.isAnswerOverdue,
+  },
   { action: 'cancel', by: ['seller', 'moderator'], from: ['accepted'] },
   {
     action: 'cancel',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, textSchema, timestampSchema } from './fields';
+import { ibanSchema, idSchema, textSchema, timestampSchema } from './fields';
 import { limits } from './limits';
 
 export const payoutStatuses = ['pending', 'sent'] as const;
@@ -23,4 +23,9 @@ export const payoutSchema = z.object({
 export type Payout = z.infer<typeof payoutSchema>;
 
 /** The proof that a payout or a refund left the bank. */
-export const bankReferenceSchema = z.object({ bankReference: textSchema(3, limits.titleLength) });
+export const sentMoneySchema = z.object({
+  bankReference: textSchema(3, limits.titleLength),
+  /** The account that the sender had in view, which its owner may have changed since. */
+  iban: ibanSchema.nullish(),
+});
+export type SentMoney = z.infer<typeof sentMoneySchema>;

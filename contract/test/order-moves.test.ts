@@ -3,12 +3,12 @@ import { allowedActions } from '../src/moves';
 import { orderMoves } from '../src/order-moves';
 
 const online = {
-  isPaidOnline: true,
+  isByCard: true,
   isTransferMissing: false,
   isAnswerOverdue: false,
   hasOpenProblem: false,
 };
-const missingTransfer = { ...online, isPaidOnline: false, isTransferMissing: true };
+const missingTransfer = { ...online, isByCard: false, isTransferMissing: true };
 
 function actionsOfEachParty(order) {
   return ['buyer', 'seller', 'moderator'].map((party) => allowedActions(orderMoves, order, party));

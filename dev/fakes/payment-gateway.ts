@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { Dependencies } from '@yedina/backend/dependencies';
 import type { PaymentGateway, RefundOutcome } from '@yedina/backend/gateways/payment.gateway';
+import { minutesAfter } from '@yedina/backend/lib/time';
 import type { Router } from 'express';
 import type { Pool } from 'pg';
 import { addPayment, createLedger, findPayment, movePayment } from './gateway-ledger';
@@ -28,7 +29,8 @@ export async function createFakeGateway(dependencies: Dependencies): Promise<Fak
     async createPayment(request, signal) {
       await sufferOutage(gateway.faults, signal);
       const paymentRef = `test_${request.attemptReference}`;
-      await addPayment(pool, paymentRef, request);
+      // Like some real gateways, it gives every page the same life, whatever it is asked.
+      await addPayment(pool, paymentRef, { ...request, expiresAt: minutesAfter(clock.now(), 30) });
       return { paymentRef, paymentUrl: `${settings.publicUrl}/dev/payments/${paymentRef}` };
     },
     async readPayment(paymentRef, signal) {

@@ -1,6 +1,7 @@
 import { databaseEnvironmentSchema, readEnvironment } from '../config/environment';
 import { createLogger } from '../config/logger';
-import { migrateDatabase, openDatabase } from '../db/database';
+import { openDatabase } from '../db/database';
+import { migrateDatabase } from '../db/migrations';
 import { runEntry } from '../errors/startup-failure';
 
 await runEntry(async () => {

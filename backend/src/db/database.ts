@@ -1,6 +1,4 @@
-import { fileURLToPath } from 'node:url';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { StartupFailure } from '../errors/startup-failure';
@@ -9,6 +7,8 @@ import { relationalSchema } from './relations';
 export type Database = NodePgDatabase<typeof relationalSchema> & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
+
+export const drizzleSettings = { schema: relationalSchema, casing: 'snake_case' } as const;
 
 export async function openDatabase(url: string, logger: Logger): Promise<Database> {
   const pool = new Pool({ connectionString: url, connectionTimeoutMillis: 10_000 });
@@ -23,17 +23,11 @@ export async function openDatabase(url: string, logger: Logger): Promise<Databas
     await pool.end();
     throw unreachable(url, error as NodeJS.ErrnoException);
   }
-  return drizzle(pool, { schema: relationalSchema, casing: 'snake_case' });
+  return drizzle(pool, drizzleSettings);
 }
 
 function unreachable(url: string, error: NodeJS.ErrnoException): StartupFailure {
   return new StartupFailure(
     `Cannot use PostgreSQL at ${new URL(url).host} (${error.message || error.code}). Start it, or set DATABASE_URL in .env.`,
   );
-}
-
-export async function migrateDatabase(database: Database): Promise<void> {
-  await migrate(database, {
-    migrationsFolder: fileURLToPath(new URL('../../drizzle', import.meta.url)),
-  });
 }

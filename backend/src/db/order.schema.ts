@@ -48,6 +48,8 @@ export const orders = pgTable(
     status: orderStatusEnum().notNull().default('awaiting_payment'),
     address: jsonb().$type<Address>(),
     iban: text(),
+    /** Left by a buyer who deleted their account, in case their transfer has to come back. */
+    refundIban: text(),
     paymentRef: text(),
     projectId: uuid().references((): AnyPgColumn => projects.id, { onDelete: 'set null' }),
     qrChargeId: uuid().references(() => qrCharges.id),
@@ -89,6 +91,9 @@ export const orders = pgTable(
     index('orders_unpaid')
       .on(table.createdAt, table.id)
       .where(sql`${table.status} = 'awaiting_payment'`),
+    index('orders_unanswered')
+      .on(table.paidAt)
+      .where(sql`${table.status} = 'paid'`),
     index('orders_on_their_way')
       .on(table.shippedAt)
       .where(sql`${table.status} = 'shipped'`),

@@ -38,6 +38,8 @@ export const refunds = pgTable(
     status: refundStatusEnum().notNull().default('due'),
     isByHand: boolean().notNull(),
     gatewayTries: integer().notNull().default(0),
+    /** Once the gateway has been told to refund, only the gateway can say that it did not. */
+    wasAskedOfGateway: boolean().notNull().default(false),
     nextTryAt: timestamp(instant).notNull(),
     iban: text(),
     bankReference: text(),

@@ -1,13 +1,16 @@
 import { recordKeepingYears } from '@yedina/contract/deletion';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { daysBefore } from '../lib/time';
 import {
-  eraseSettledShopAccounts,
+  eraseOrphanedInboxItems,
+  eraseSettledShops,
   purgeOrdersOfDeletedUsers,
 } from '../repositories/erasure.repository';
 import { deleteKeysUsedBefore } from '../repositories/idempotency.repository';
 import { deleteExpiredSessions } from '../repositories/session.repository';
 import { deleteExpiredSignInAttempts } from '../repositories/sign-in.repository';
+import { forgetUnusedWords } from '../repositories/vocabulary.repository';
 import { removeUnusedPhotos } from '../services/media.service';
 
 /** A phone may hold an unanswered request for as long as it stays without a network. */
@@ -19,10 +22,12 @@ export async function clearExpiredRecords(dependencies: Dependencies): Promise<v
   await deleteExpiredSessions(database, now);
   await deleteExpiredSignInAttempts(database, now);
   await deleteKeysUsedBefore(database, daysBefore(now, idempotencyDays));
-  await eraseSettledShopAccounts(database);
+  await inTransaction(database, (transaction) => eraseSettledShops(transaction, now));
   await purgeOrdersOfDeletedUsers(
     database,
     daysBefore(now, Math.ceil(recordKeepingYears * 365.25)),
   );
+  await eraseOrphanedInboxItems(database);
+  await forgetUnusedWords(database);
   await removeUnusedPhotos(dependencies);
 }

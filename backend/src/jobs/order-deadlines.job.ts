@@ -1,4 +1,5 @@
 import { orderDelaysInDays } from '@yedina/contract/order-moves';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { sweepEach } from '../lib/sweep';
 import { daysBefore } from '../lib/time';
@@ -30,7 +31,7 @@ async function applyRule(
 ): Promise<void> {
   const cutoff = daysBefore(clock.now(), delaysInDays[rule]);
   await sweepEach(logger, await findOverdueOrders(database, rule, cutoff), ({ id }) =>
-    database.transaction(async (transaction) => {
+    inTransaction(database, async (transaction) => {
       const order = await lockOrderIfOverdue(transaction, id, rule, cutoff);
       if (order) await perform(systemStep(transaction, order, clock.now()));
     }),

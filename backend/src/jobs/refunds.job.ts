@@ -1,10 +1,6 @@
 import type { RefundRow } from '../db/refund.schema';
 import type { Dependencies } from '../dependencies';
-import {
-  gatewayDeadline,
-  type PaymentGateway,
-  type RefundOutcome,
-} from '../gateways/payment.gateway';
+import { gatewayDeadline, type RefundOutcome } from '../gateways/payment.gateway';
 import { sweepEach } from '../lib/sweep';
 import { minutesAfter } from '../lib/time';
 import {
@@ -23,7 +19,7 @@ export async function sendRefunds(dependencies: Dependencies): Promise<void> {
 }
 
 async function sendRefund(dependencies: Dependencies, refund: RefundRow): Promise<void> {
-  const { database, clock, logger, paymentGateway } = dependencies;
+  const { database, clock, logger } = dependencies;
   const now = clock.now();
   const isOurTurn = await claimGatewayTry(
     database,
@@ -33,24 +29,25 @@ async function sendRefund(dependencies: Dependencies, refund: RefundRow): Promis
   );
   if (!isOurTurn) return;
 
-  const outcome = await tryGateway(paymentGateway, refund).catch(
-    (error: unknown): RefundOutcome => {
-      logger.error({ err: error, id: refund.id }, 'The gateway failed on a refund');
-      return refund.gatewayTries >= triesBeforeModerator ? 'manual' : 'failed';
-    },
-  );
+  const outcome = await tryGateway(dependencies, refund).catch((error: unknown): RefundOutcome => {
+    logger.error({ err: error, id: refund.id }, 'The gateway failed on a refund');
+    const isSafeToHandOver =
+      refund.gatewayTries >= triesBeforeModerator && !refund.wasAskedOfGateway;
+    return isSafeToHandOver ? 'manual' : 'failed';
+  });
   if (outcome === 'done') await recordGatewayRefund(dependencies, refund.id);
   if (outcome === 'manual') await updateRefund(database, refund.id, { isByHand: true });
 }
 
 async function tryGateway(
-  gateway: PaymentGateway | null,
-  { paymentRef, gatewayTries }: RefundRow,
+  { database, paymentGateway: gateway }: Dependencies,
+  { id, paymentRef, gatewayTries }: RefundRow,
 ): Promise<RefundOutcome> {
   if (!gateway || !paymentRef) return 'manual';
   // An earlier try may have worked and lost its answer. Neither we nor a moderator may pay twice.
   const { status } = await gateway.readPayment(paymentRef, gatewayDeadline());
   if (status === 'refunded') return 'done';
   if (gatewayTries >= triesBeforeModerator) return 'manual';
+  await updateRefund(database, id, { wasAskedOfGateway: true });
   return gateway.refundPayment(paymentRef, gatewayDeadline());
 }

@@ -93,6 +93,11 @@ export const noticeTexts = {
     ar: 'أعِد {{amount, money}} عن الطلب {{reference, code}}: قدّم المشتري معرّفه البنكي.',
     en: 'Refund {{amount, money}} for order {{reference, code}}: the buyer has given a bank account.',
   },
+  refund_account_changed: {
+    fr: 'Commande {{reference, code}} : l’acheteur a changé de RIB. Si vous l’avez déjà remboursé, ne renvoyez rien.',
+    ar: 'الطلب {{reference, code}}: غيّر المشتري معرّفه البنكي. إن كنت قد أعدت المبلغ فلا ترسله مرة أخرى.',
+    en: 'Order {{reference, code}}: the buyer changed bank account. If you have already refunded it, do not send it again.',
+  },
   refund_sent: {
     fr: 'Remboursement de {{amount, money}} envoyé pour la commande {{reference, code}}.',
     ar: 'أُعيد مبلغ {{amount, money}} عن الطلب {{reference, code}}.',

@@ -52,6 +52,11 @@ export const pageTexts = {
     ar: 'المتابعة بحساب Facebook',
     en: 'Continue with Facebook',
   },
+  notMyAccount: {
+    fr: 'Ce n’est pas mon compte',
+    ar: 'هذا ليس حسابي',
+    en: 'This is not my account',
+  },
   deleteIban: {
     fr: 'RIB ou IBAN, si un remboursement vous est encore dû (facultatif)',
     ar: 'المعرّف البنكي، إن كان لك مبلغ لم يُسترجع بعد (اختياري)',

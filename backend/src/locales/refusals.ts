@@ -95,6 +95,11 @@ export const refusalTexts = {
     ar: 'يجب أن يتحقق مشرف أولا من انتماء متجرك إلى جمعية. في الأثناء يمكنك إعداد مسودات.',
     en: 'A moderator must first verify that your shop belongs to an association. Meanwhile you can prepare drafts.',
   },
+  shop_closed: {
+    fr: 'Cette boutique ne prend pas de commandes.',
+    ar: 'هذا المتجر لا يستقبل طلبات.',
+    en: 'This shop is not taking orders.',
+  },
   shop_suspended: {
     fr: 'Cette boutique est suspendue.',
     ar: 'هذا المتجر موقوف.',

@@ -1,3 +1,4 @@
+import { openMatterTexts } from '@yedina/contract/deletion-texts';
 import type { Locale } from '@yedina/contract/locale';
 import { createTranslator } from '@yedina/contract/translator';
 import { legalTexts } from './legal';
@@ -9,6 +10,7 @@ import { wordTexts } from './words';
 const areas = {
   legal: legalTexts,
   notices: noticeTexts,
+  openMatters: openMatterTexts,
   pages: pageTexts,
   refusals: refusalTexts,
   words: wordTexts,

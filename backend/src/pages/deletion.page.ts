@@ -1,4 +1,6 @@
 import { providers } from '@yedina/contract/auth';
+import type { OpenMatters } from '@yedina/contract/deletion';
+import { mattersToTell } from '@yedina/contract/deletion-texts';
 import type { Locale } from '@yedina/contract/locale';
 import escapeHtml from 'escape-html';
 import type { Dependencies } from '../dependencies';
@@ -22,14 +24,19 @@ export function deletionPage(
   });
 }
 
-export function deletionConfirmPage(ticket: string, locale: Locale): string {
+export function deletionConfirmPage(name: string, matters: OpenMatters, locale: Locale): string {
+  const warnings = mattersToTell(matters).map(
+    (matter) =>
+      `<p class="verdict">${translate(locale, `openMatters.${matter}`, { number: matters[matter] })}</p>`,
+  );
   return layout({
     locale,
     title: translate(locale, 'pages.deleteTitle'),
     offersLanguages: false,
-    body: `<p>${translate(locale, 'legal.deletion')}</p>
-<form method="post" action="delete-account?lang=${locale}">
-<input type="hidden" name="ticket" value="${escapeHtml(ticket)}">
+    body: `<h2><bdi>${escapeHtml(name)}</bdi></h2>
+<p><a href="delete-account?lang=${locale}">${translate(locale, 'pages.notMyAccount')}</a></p>
+<p>${translate(locale, 'legal.deletion')}</p>${warnings.join('')}
+<form method="post">
 <label>${translate(locale, 'pages.deleteIban')}<input name="iban" dir="ltr" autocomplete="off"></label>
 <button class="button">${translate(locale, 'pages.deleteConfirm')}</button>
 </form>`,

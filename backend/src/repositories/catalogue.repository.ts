@@ -35,7 +35,7 @@ const inAnything = sql`${products.allWords} @@ ${sql.placeholder('tsQuery')}::ts
 const wordFilters = {
   title: inTitle,
   anything: inAnything,
-  'the rest': and(inAnything, not(inTitle)),
+  rest: and(inAnything, not(inTitle)),
 };
 
 export interface WordMatch {
@@ -44,48 +44,58 @@ export interface WordMatch {
   within: keyof typeof wordFilters;
 }
 
+/** All that decides a query's SQL. Its values go in as placeholders. */
+interface Shape {
+  sort: Sort;
+  within: WordMatch['within'] | undefined;
+  hasSeveralTerms: boolean;
+  hasCategory: boolean;
+  hasShop: boolean;
+  hasCursor: boolean;
+}
+
 export async function listCatalogue(
   database: Queryable,
   query: CatalogueQuery,
   match?: WordMatch,
 ): Promise<Page<SummaryRow>> {
-  const ordering = orderings[query.sort ?? 'newest'];
-  // PostgreSQL takes conditions to be independent. For "pottery" among bags it would expect early
-  // matches, and walk the whole catalogue in order. So combinations go through the word index.
-  const isCombination =
-    match !== undefined && (match.termCount > 1 || query.category !== undefined);
-  const unindexed = { ...ordering, column: sql<number>`coalesce(${ordering.column})` };
-  const shape = [
-    'catalogue',
-    isCombination,
-    query.sort,
-    match?.within,
-    ...[query.category, query.shopId, query.cursor].map(Boolean),
-  ];
-  const rows = await builtOnce(database, shape.join(), () =>
+  const shape: Shape = {
+    sort: query.sort ?? 'newest',
+    within: match?.within,
+    hasSeveralTerms: (match?.termCount ?? 0) > 1,
+    hasCategory: Boolean(query.category),
+    hasShop: Boolean(query.shopId),
+    hasCursor: Boolean(query.cursor),
+  };
+  const ordering = orderings[shape.sort];
+  const rows = await builtOnce(database, JSON.stringify(shape), () =>
     database
       .select({ ...summaryColumns, place: ordering.column })
       .from(products)
       .innerJoin(shops, eq(shops.id, products.shopId))
-      .where(filterOf(query, ordering, match))
-      .orderBy(...inOrder(isCombination ? unindexed : ordering))
+      .where(filterOf(shape))
+      .orderBy(...orderOf(shape))
       .limit(sql.placeholder('rowCount')),
   ).execute({ ...query, ...match, ...readCursor(ordering, query), rowCount: query.limit + 1 });
   return toPage(rows, query, ({ place }) => Number(place));
 }
 
-function filterOf(
-  { category, shopId, cursor }: CatalogueQuery,
-  ordering: Ordering,
-  match?: WordMatch,
-): SQL | undefined {
+function filterOf({ sort, within, hasCategory, hasShop, hasCursor }: Shape): SQL | undefined {
+  const lastRow = { place: sql.placeholder('place'), lastId: sql.placeholder('lastId') };
   return and(
     isOnSale,
-    category ? eq(products.category, sql.placeholder('category')) : undefined,
-    shopId ? eq(products.shopId, sql.placeholder('shopId')) : undefined,
-    cursor
-      ? afterPlace(ordering, { place: sql.placeholder('place'), lastId: sql.placeholder('lastId') })
-      : undefined,
-    match && wordFilters[match.within],
+    hasCategory ? eq(products.category, sql.placeholder('category')) : undefined,
+    hasShop ? eq(products.shopId, sql.placeholder('shopId')) : undefined,
+    hasCursor ? afterPlace(orderings[sort], lastRow) : undefined,
+    within && wordFilters[within],
   );
+}
+
+function orderOf({ sort, within, hasSeveralTerms, hasCategory }: Shape): SQL[] {
+  const ordering = orderings[sort];
+  const isCombination = within !== undefined && (hasSeveralTerms || hasCategory);
+  if (!isCombination) return inOrder(ordering);
+  // PostgreSQL takes conditions to be independent. For "pottery" among bags it would expect early
+  // matches, and walk the whole catalogue in order. Hiding that index sends it to the words' one.
+  return inOrder({ ...ordering, column: sql<number>`coalesce(${ordering.column})` });
 }

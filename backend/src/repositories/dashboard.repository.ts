@@ -1,6 +1,6 @@
 import type { Dashboard } from '@yedina/contract/dashboard';
 import { openProjectStatuses } from '@yedina/contract/project-moves';
-import { and, count, eq, inArray, ne } from 'drizzle-orm';
+import { and, count, eq, inArray, ne, or } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { orders } from '../db/order.schema';
 import { payouts } from '../db/payout.schema';
@@ -8,11 +8,11 @@ import { products } from '../db/product.schema';
 import { projects } from '../db/project.schema';
 import { refunds } from '../db/refund.schema';
 import { countOf, sumOf } from './aggregates';
-import { orderQueues } from './full-order.repository';
+import { awaitsTransfer } from './full-order.repository';
+import { isUnderWay } from './order.repository';
 import { onlyRow } from './rows';
 
-const isUnderWay = inArray(orders.status, ['paid', 'accepted', 'shipped']);
-const stands = inArray(orders.status, ['paid', 'accepted', 'shipped', 'delivered']);
+const stands = or(isUnderWay, eq(orders.status, 'delivered'));
 
 /** One statement, so that an order delivered meanwhile is never counted twice or missed. */
 export async function getShopFigures(
@@ -25,7 +25,7 @@ export async function getShopFigures(
       tasks: {
         ordersToAnswer: countOf(eq(orders.status, 'paid')),
         ordersToShip: countOf(eq(orders.status, 'accepted')),
-        transfersToConfirm: countOf(orderQueues.transfers),
+        transfersToConfirm: countOf(awaitsTransfer),
         refundsToSend: count(refunds.id),
         openProjects: database.$count(
           projects,

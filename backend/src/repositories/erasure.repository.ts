@@ -1,6 +1,7 @@
 import {
   and,
   eq,
+  gt,
   inArray,
   isNotNull,
   isNull,
@@ -25,8 +26,10 @@ import { milestones, projects } from '../db/project.schema';
 import { refunds } from '../db/refund.schema';
 import { reviews } from '../db/review.schema';
 import { sessions } from '../db/session.schema';
-import { shops } from '../db/shop.schema';
+import { shops, type ShopRow } from '../db/shop.schema';
 import { users } from '../db/user.schema';
+import { daysBefore } from '../lib/time';
+import { isUnderWay } from './order.repository';
 import { isPartyToProject } from './project.repository';
 import type { Account } from './user.repository';
 
@@ -87,19 +90,17 @@ export async function eraseUnorderedProjects(
   return erased.filter(({ status }) => status === 'sent' || status === 'quoted');
 }
 
-/** Keeps the IBAN and one contact, which `eraseSettledShopAccounts` removes in turn. */
+/** Keeps what a moderator needs to close its debts, which `eraseSettledShops` removes in turn. */
 export async function eraseShop(
   transaction: Transaction,
   shopId: string,
-  kept: { contact: string | null; status: 'draft' | 'suspended' },
+  kept: Pick<ShopRow, 'contact' | 'status' | 'submittedAt'>,
   now: Date,
 ): Promise<void> {
   const idsIn = (table: typeof products | typeof orders | typeof projects): SQL =>
     sql`${transaction.select({ id: table.id }).from(table).where(eq(table.shopId, shopId))}`;
 
-  await transaction
-    .delete(decisions)
-    .where(or(eq(decisions.subjectId, shopId), inArray(decisions.subjectId, idsIn(products))));
+  await transaction.delete(decisions).where(inArray(decisions.subjectId, idsIn(products)));
   await transaction
     .update(milestones)
     .set({ photoKeys: [] })
@@ -119,36 +120,71 @@ export async function eraseShop(
     lat: 0,
     lng: 0,
     registrationNumber: null,
-  };
-  const noCase = {
-    statusReason: null,
-    requestedIban: null,
     requestedAssociationName: null,
-    submittedAt: null,
   };
   await transaction
     .update(shops)
-    .set({ ...blank, ...noCase, ...kept, deletedAt: now })
+    .set({ ...blank, ...kept, deletedAt: now })
     .where(eq(shops.id, shopId));
 }
 
 /** Money may still have to move for such an order. */
 const isUnsettled = or(
-  inArray(orders.status, ['awaiting_payment', 'paid', 'accepted', 'shipped']),
+  isUnderWay,
   isNotNull(orders.problemReportedAt),
   sql`exists (select from ${payouts} where ${payouts.orderId} = ${orders.id} and ${payouts.status} = 'pending')`,
   sql`exists (select from ${refunds} where ${refunds.orderId} = ${orders.id} and ${refunds.status} = 'due' and ${refunds.isByHand})`,
 );
 
-export async function eraseSettledShopAccounts(database: Queryable): Promise<void> {
-  const unsettledOrders = database
+/** How long the transfer for a cancelled order may still turn up. */
+const lateTransferDays = 30;
+
+export async function eraseSettledShops(transaction: Transaction, now: Date): Promise<void> {
+  const mayStillBePaid = and(
+    eq(orders.method, 'transfer'),
+    isNull(orders.transferReceivedAt),
+    gt(orders.updatedAt, daysBefore(now, lateTransferDays)),
+  );
+  const unsettledOrders = transaction
     .select({ id: orders.id })
     .from(orders)
-    .where(and(eq(orders.shopId, shops.id), isUnsettled));
-  await database
+    .where(and(eq(orders.shopId, shops.id), or(isUnsettled, mayStillBePaid)));
+  const erased = await transaction
     .update(shops)
-    .set({ iban: '', contact: null })
-    .where(and(isNotNull(shops.deletedAt), ne(shops.iban, ''), notExists(unsettledOrders)));
+    .set({
+      iban: '',
+      contact: null,
+      requestedIban: null,
+      submittedAt: null,
+      status: 'draft',
+      statusReason: null,
+    })
+    .where(and(isNotNull(shops.deletedAt), ne(shops.iban, ''), notExists(unsettledOrders)))
+    .returning({ id: shops.id });
+  await transaction.delete(decisions).where(
+    inArray(
+      decisions.subjectId,
+      erased.map(({ id }) => id),
+    ),
+  );
+}
+
+const deletedUserIds = sql`(select ${users.id} from ${users} where ${isNotNull(users.deletionRequestedAt)})`;
+
+/** News that reached someone after they left, and news of a project that has been purged. */
+export async function eraseOrphanedInboxItems(database: Queryable): Promise<void> {
+  const itsProject = database
+    .select({ id: projects.id })
+    .from(projects)
+    .where(eq(projects.id, inboxItems.subjectId));
+  await database
+    .delete(inboxItems)
+    .where(
+      or(
+        inArray(inboxItems.userId, deletedUserIds),
+        and(eq(inboxItems.subjectType, 'project'), notExists(itsProject)),
+      ),
+    );
 }
 
 /** Deleting an order takes its project, payments, payout, refunds and certificate with it. */
@@ -156,10 +192,6 @@ export async function purgeOrdersOfDeletedUsers(
   database: Queryable,
   closedBefore: Date,
 ): Promise<void> {
-  const deletedUsers = database
-    .select({ id: users.id })
-    .from(users)
-    .where(isNotNull(users.deletionRequestedAt));
   const deletedShops = database
     .select({ id: shops.id })
     .from(shops)
@@ -168,7 +200,7 @@ export async function purgeOrdersOfDeletedUsers(
     .delete(orders)
     .where(
       and(
-        or(inArray(orders.buyerId, deletedUsers), inArray(orders.shopId, deletedShops)),
+        or(inArray(orders.buyerId, deletedUserIds), inArray(orders.shopId, deletedShops)),
         lte(orders.updatedAt, closedBefore),
         sql`not ${isUnsettled}`,
       ),

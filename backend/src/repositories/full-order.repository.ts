@@ -1,6 +1,7 @@
 import type { OrderQuery } from '@yedina/contract/order';
+import { orderDelaysInDays } from '@yedina/contract/order-moves';
 import type { Page, PageQuery } from '@yedina/contract/page';
-import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { notes, type NoteRow } from '../db/note.schema';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../db/order.schema';
 import { refunds, type RefundRow } from '../db/refund.schema';
 import type { ReviewRow } from '../db/review.schema';
+import { daysBefore } from '../lib/time';
 import { builtOnce } from './built-once';
 import { sidesOf, type OrderWithSeller } from './order.repository';
 import { afterCursor, inOrder, newestFirst, oldestFirst, toPage, type Ordering } from './paging';
@@ -27,10 +29,23 @@ export interface FullOrder extends OrderWithSeller {
   reviews: ReviewRow[];
 }
 
-export const orderQueues = {
-  transfers: and(eq(orders.status, 'awaiting_payment'), eq(orders.method, 'transfer')),
-  problems: isNotNull(orders.problemReportedAt),
-};
+export const awaitsTransfer = and(
+  eq(orders.status, 'awaiting_payment'),
+  eq(orders.method, 'transfer'),
+);
+
+type OrderQueue = 'transfers' | 'problems' | 'unanswered-orders';
+
+export function orderQueuesAt(now: Date): Record<OrderQueue, SQL | undefined> {
+  return {
+    transfers: awaitsTransfer,
+    problems: isNotNull(orders.problemReportedAt),
+    'unanswered-orders': and(
+      eq(orders.status, 'paid'),
+      lte(orders.paidAt, daysBefore(now, orderDelaysInDays.sellerAnswer)),
+    ),
+  };
+}
 
 const parts = {
   shop: { columns: { ownerId: true, contact: true } },
@@ -81,10 +96,11 @@ export function listOwnOrders(
 
 export function listOrderQueue(
   database: Queryable,
-  queue: keyof typeof orderQueues,
+  queue: OrderQueue,
+  now: Date,
   query: PageQuery,
 ): Promise<Page<FullOrder>> {
-  return listOrders(database, orderQueues[queue], oldestFirst(orders), query);
+  return listOrders(database, orderQueuesAt(now)[queue], oldestFirst(orders), query);
 }
 
 async function listOrders(

@@ -1,8 +1,21 @@
-import { and, eq, inArray, isNull, lte, notExists, or, sql } from 'drizzle-orm';
+import {
+  and,
+  arrayContains,
+  eq,
+  exists,
+  getTableColumns,
+  inArray,
+  isNull,
+  lte,
+  notExists,
+  or,
+  sql,
+} from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { photos, type PhotoRow, type PhotoUse } from '../db/media.schema';
 import { orderItems } from '../db/order.schema';
 import { products } from '../db/product.schema';
+import { isHiddenByModerator } from './product.repository';
 import { onlyRow } from './rows';
 
 export async function insertPhoto(
@@ -12,8 +25,20 @@ export async function insertPhoto(
   return onlyRow(await database.insert(photos).values(photo).returning());
 }
 
-export async function findPhoto(database: Queryable, key: string): Promise<PhotoRow | undefined> {
-  const [photo] = await database.select().from(photos).where(eq(photos.key, key));
+export type FoundPhoto = PhotoRow & { isHiddenByModerator: boolean };
+
+export async function findPhoto(database: Queryable, key: string): Promise<FoundPhoto | undefined> {
+  const hiddenWithIt = database
+    .select({ id: products.id })
+    .from(products)
+    .where(and(isHiddenByModerator, arrayContains(products.photoKeys, [key])));
+  const [photo] = await database
+    .select({
+      ...getTableColumns(photos),
+      isHiddenByModerator: exists(hiddenWithIt).mapWith(Boolean),
+    })
+    .from(photos)
+    .where(eq(photos.key, key));
   return photo;
 }
 

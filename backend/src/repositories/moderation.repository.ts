@@ -9,7 +9,7 @@ import { products } from '../db/product.schema';
 import { refunds } from '../db/refund.schema';
 import { reviews } from '../db/review.schema';
 import { shops } from '../db/shop.schema';
-import { orderQueues } from './full-order.repository';
+import { orderQueuesAt } from './full-order.repository';
 import { isPendingPayout } from './payout.repository';
 import { isHiddenByModerator } from './product.repository';
 import { isDueByHand } from './refund.repository';
@@ -24,18 +24,20 @@ export async function insertDecision(
   await transaction.insert(decisions).values(decision);
 }
 
-export async function countQueues(database: Queryable): Promise<QueueCounts> {
+export async function countQueues(database: Queryable, now: Date): Promise<QueueCounts> {
   // Counting a whole backlog would slow down as it grew, for a badge that shows "99+".
   const count = (table: PgTable, filter: SQL | undefined): SQL<number> =>
     sql`(select count(*) from (select from ${table} where ${filter} limit 100) as waiting)`.mapWith(
       Number,
     );
 
+  const orderQueues = orderQueuesAt(now);
   const counts = {
     shops: count(shops, shopQueues.shops),
     'shop-changes': count(shops, shopQueues['shop-changes']),
     'suspended-shops': count(shops, shopQueues['suspended-shops']),
     problems: count(orders, orderQueues.problems),
+    'unanswered-orders': count(orders, orderQueues['unanswered-orders']),
     transfers: count(orders, orderQueues.transfers),
     payouts: count(payouts, isPendingPayout),
     refunds: count(refunds, isDueByHand),

@@ -6,11 +6,24 @@ import { payouts } from '../db/payout.schema';
 import { projects } from '../db/project.schema';
 import { refunds } from '../db/refund.schema';
 import { countOf, sumOf } from './aggregates';
-import { sidesOf } from './order.repository';
+import { isUnderWay, sidesOf } from './order.repository';
 import { isPartyToProject } from './project.repository';
 import { isDueByHand } from './refund.repository';
 import { onlyRow } from './rows';
 import type { Account } from './user.repository';
+
+const isTransferUnderWay = and(isUnderWay, eq(orders.method, 'transfer'));
+
+export async function leaveIbanOnTransfers(
+  database: Queryable,
+  buyerId: string,
+  refundIban: string,
+): Promise<void> {
+  await database
+    .update(orders)
+    .set({ refundIban })
+    .where(and(eq(orders.buyerId, buyerId), isTransferUnderWay));
+}
 
 export function findRefundsNeedingIban(
   database: Queryable,
@@ -32,9 +45,8 @@ export async function getOpenMatters(database: Queryable, user: Account): Promis
   const rows = await database
     .select({
       unpaidOrders: countOf(eq(orders.status, 'awaiting_payment')),
-      purchasesUnderWay: countOf(
-        and(bought, inArray(orders.status, ['paid', 'accepted', 'shipped'])),
-      ),
+      purchasesUnderWay: countOf(and(bought, isUnderWay)),
+      transfersUnderWay: countOf(and(bought, isTransferUnderWay)),
       salesToRefund: countOf(and(sold, inArray(orders.status, ['paid', 'accepted']))),
       owedMillimes: sumOf(orders.totalMillimes, and(sold, isOwed)),
       openProjects: database.$count(

@@ -31,6 +31,8 @@ export type NewOrder = typeof orders.$inferInsert;
 const orderWithSellerColumns = { ...getTableColumns(orders), sellerId: shops.ownerId };
 const isUnpaid = eq(orders.status, 'awaiting_payment');
 
+export const isUnderWay = inArray(orders.status, ['paid', 'accepted', 'shipped']);
+
 export function sidesOf({ id, shopId }: Account): Record<OrderSide, SQL | undefined> {
   // Someone who scanned a code and did not get it has bought nothing from the seller.
   const isMoreThanAScan = or(ne(orders.method, 'qr'), isNotNull(orders.paidAt));

@@ -39,18 +39,6 @@ export async function findReview(
   return items[0];
 }
 
-export async function lockReview(
-  transaction: Transaction,
-  reviewId: string,
-): Promise<ReviewWithAuthor | undefined> {
-  await transaction
-    .select({ id: reviews.id })
-    .from(reviews)
-    .where(eq(reviews.id, reviewId))
-    .for('no key update');
-  return findReview(transaction, reviewId);
-}
-
 /** Adds to the running totals behind the averages of a review's shop and product. */
 export async function addToRatings(
   transaction: Transaction,

@@ -1,5 +1,5 @@
 import type { Provider } from '@yedina/contract/auth';
-import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import { certificates } from '../db/certificate.schema';
 import type { Queryable, Transaction } from '../db/database';
 import { projects } from '../db/project.schema';
@@ -22,14 +22,14 @@ export async function getAccount(database: Queryable, userId: string): Promise<A
   );
 }
 
-export async function lockAccount(transaction: Transaction, userId: string): Promise<Account> {
-  await transaction
+/** False if the account has been deleted. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<boolean> {
+  const locked = await transaction
     .select({ id: users.id })
     .from(users)
-    .where(eq(users.id, userId))
+    .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)))
     .for('no key update');
-  // Read after the wait, so that a shop opened meanwhile is seen.
-  return getAccount(transaction, userId);
+  return locked.length > 0;
 }
 
 export async function findAccountByIdentity(
@@ -91,6 +91,8 @@ export async function updateUser(
   await database.update(users).set(changes).where(eq(users.id, userId));
 }
 
-export async function releasePushToken(database: Queryable, pushToken: string): Promise<void> {
-  await database.update(users).set({ pushToken: null }).where(eq(users.pushToken, pushToken));
+/** Also makes anyone else who claims this token wait for the end of the transaction. */
+export async function releasePushToken(transaction: Transaction, pushToken: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${pushToken}))`);
+  await transaction.update(users).set({ pushToken: null }).where(eq(users.pushToken, pushToken));
 }

@@ -1,8 +1,9 @@
-import { and, arrayOverlaps, eq, notExists, sql } from 'drizzle-orm';
+import { arrayOverlaps, inArray, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
 import { products } from '../db/product.schema';
 import { vocabulary } from '../db/search.schema';
-import { typoKeysOf } from '../search/words';
+import { shops } from '../db/shop.schema';
+import { typoKeysOf } from '../search/typos';
 
 /** `words` come sorted, so that two sellers adding the same ones never wait on each other. */
 export async function learnWords(transaction: Transaction, words: string[]): Promise<void> {
@@ -20,13 +21,16 @@ export async function findWordsNear(database: Queryable, words: string[]): Promi
   return rows.map(({ word }) => word);
 }
 
-/** Those of these words that no product has any more. */
-export async function forgetUnusedWords(transaction: Transaction, words: string[]): Promise<void> {
-  const usingIt = transaction
-    .select({ id: products.id })
-    .from(products)
-    .where(sql`${products.allWords} @@ ${vocabulary.word}::tsquery`);
-  await transaction
-    .delete(vocabulary)
-    .where(and(eq(vocabulary.word, sql`any(${sql.param(words)})`), notExists(usingIt)));
+/** A word that a seller once wrote may be a name or a phone number, and must not outlast its text. */
+export async function forgetUnusedWords(database: Queryable): Promise<void> {
+  const unused = database
+    .select({ word: vocabulary.word })
+    .from(vocabulary)
+    .except(database.select({ word: wordsIn(products.allWords) }).from(products))
+    .except(database.select({ word: wordsIn(shops.nameWords) }).from(shops));
+  await database.delete(vocabulary).where(inArray(vocabulary.word, unused));
+}
+
+function wordsIn(column: Column): SQL<string> {
+  return sql`unnest(tsvector_to_array(${column}))`;
 }

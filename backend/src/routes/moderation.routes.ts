@@ -28,7 +28,7 @@ export function addModerationRoutes(router: Router, dependencies: Dependencies):
 
   router.get('/moderation/counts', async (request, response) => {
     userWithRole(request, 'moderator');
-    response.json(await countQueues(database));
+    response.json(await countQueues(database, clock.now()));
   });
 
   router.get('/moderation/orders', async (request, response) => {
@@ -56,10 +56,10 @@ function addQueueRoutes(router: Router, { database, clock }: Dependencies): void
   for (const queue of ['shops', 'shop-changes', 'suspended-shops'] as const) {
     addQueue(queue, (query) => listShopQueue(database, queue, query), toPrivateShop);
   }
-  for (const queue of ['transfers', 'problems'] as const) {
+  for (const queue of ['transfers', 'problems', 'unanswered-orders'] as const) {
     addQueue(
       queue,
-      (query) => listOrderQueue(database, queue, query),
+      (query) => listOrderQueue(database, queue, clock.now(), query),
       (order, moderator) => toOrder(order, moderator, clock.now()),
     );
   }

@@ -6,6 +6,7 @@ import { shipmentSchema } from '@yedina/contract/shipment';
 import type { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { parseInput } from '../errors/parse-input';
+import { found } from '../errors/refusal';
 import { signedInUser } from '../middlewares/session.middleware';
 import { listOwnOrders } from '../repositories/full-order.repository';
 import { checkOut, readCheckout } from '../services/checkout.service';
@@ -24,7 +25,7 @@ import { actOnOrder, readOrder } from '../services/order.service';
 import { confirmTransfer, recordLateTransfer } from '../services/settlement.service';
 import { toOrder } from '../views/order.view';
 import { mapPage } from '../views/page.view';
-import { asCreator, idOf } from './request';
+import { asCreator, idempotencyKeySchema, idOf } from './request';
 
 export function addOrderRoutes(router: Router, dependencies: Dependencies): void {
   router.post('/orders', async (request, response) => {
@@ -35,7 +36,9 @@ export function addOrderRoutes(router: Router, dependencies: Dependencies): void
   });
 
   router.get('/checkouts/:id', async (request, response) => {
-    response.json(await readCheckout(dependencies, signedInUser(request), idOf(request)));
+    const buyer = signedInUser(request);
+    const key = found(idempotencyKeySchema.safeParse(request.params.id).data);
+    response.json(await readCheckout(dependencies, buyer, key));
   });
 
   router.get('/orders', async (request, response) => {

@@ -4,6 +4,7 @@ import { appLinks } from '@yedina/contract/links';
 import express, { type RequestHandler, type Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { found } from '../errors/refusal';
+import { asWebPage } from '../middlewares/error.middleware';
 import { signedInUser } from '../middlewares/session.middleware';
 import { returnPage } from '../pages/return.page';
 import { findAttempt, findAttemptByRef } from '../repositories/payment.repository';
@@ -21,7 +22,7 @@ export function addPaymentRoutes(router: Router, dependencies: Dependencies): vo
     response.json(await checkOrderPayment(dependencies, signedInUser(request), idOf(request)));
   });
 
-  router.get('/payments/return/:id', async (request, response) => {
+  router.get('/payments/return/:id', asWebPage, async (request, response) => {
     const attempt = found(await findAttempt(dependencies.database, idOf(request)));
     // The payer goes back to the app even if this fails: the app and the sweep both ask again.
     await checkAttempt(dependencies, attempt).catch((error: unknown) => {

@@ -1,4 +1,4 @@
-import { bankReferenceSchema } from '@yedina/contract/payout';
+import { sentMoneySchema } from '@yedina/contract/payout';
 import type { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { parseInput } from '../errors/parse-input';
@@ -21,7 +21,7 @@ export function addPayoutRoutes(router: Router, dependencies: Dependencies): voi
 
   router.post('/payouts/:id/mark-sent', async (request, response) => {
     const moderator = userWithRole(request, 'moderator');
-    const { bankReference } = parseInput(bankReferenceSchema, request.body);
-    response.json(await markPayoutSent(dependencies, moderator, idOf(request), bankReference));
+    const sent = parseInput(sentMoneySchema, request.body);
+    response.json(await markPayoutSent(dependencies, moderator, idOf(request), sent));
   });
 }

@@ -1,4 +1,4 @@
-import { bankReferenceSchema } from '@yedina/contract/payout';
+import { sentMoneySchema } from '@yedina/contract/payout';
 import { refundAccountSchema } from '@yedina/contract/refund';
 import type { Router } from 'express';
 import type { Dependencies } from '../dependencies';
@@ -25,7 +25,7 @@ export function addRefundRoutes(router: Router, dependencies: Dependencies): voi
 
   router.post('/refunds/:id/mark-sent', async (request, response) => {
     const sender = signedInUser(request);
-    const { bankReference } = parseInput(bankReferenceSchema, request.body);
-    response.json(await markRefundSent(dependencies, sender, idOf(request), bankReference));
+    const sent = parseInput(sentMoneySchema, request.body);
+    response.json(await markRefundSent(dependencies, sender, idOf(request), sent));
   });
 }

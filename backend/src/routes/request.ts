@@ -1,4 +1,4 @@
-import { idSchema } from '@yedina/contract/fields';
+import { idSchema, textSchema } from '@yedina/contract/fields';
 import { defaultLocale, locales, type Locale } from '@yedina/contract/locale';
 import { pageQuerySchema, type PageQuery } from '@yedina/contract/page';
 import type { Request } from 'express';
@@ -23,7 +23,8 @@ export function pageQueryOf(request: Request): PageQuery {
   return parseInput(pageQuerySchema, request.query);
 }
 
-const headersSchema = z.object({ 'idempotency-key': z.string().max(200).optional() });
+export const idempotencyKeySchema = textSchema(0, 200);
+const headersSchema = z.object({ 'idempotency-key': idempotencyKeySchema.optional() });
 
 export function asCreator(request: Request, user: Account): Creator {
   return { user, idempotencyKey: parseInput(headersSchema, request.headers)['idempotency-key'] };

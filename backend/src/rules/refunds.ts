@@ -6,8 +6,13 @@ import type { RefusalCode } from '../locales/refusals';
 export type RefundAction = Refund['actions'][number];
 
 /** A moderator can also close a shop's debt, since its seller may be gone. */
-export function mayPayRefund(refund: RefundRow, party: Party): boolean {
+function mayPayRefund(refund: RefundRow, party: Party): boolean {
   return party === 'moderator' || (party === 'seller' && refund.owedBy === 'shop');
+}
+
+/** A seller sees the buyer's account only for as long as they have to pay into it. */
+export function maySeeRefundIban(refund: RefundRow, party: Party): boolean {
+  return party !== 'seller' || (mayPayRefund(refund, party) && refund.status === 'due');
 }
 
 /** A moderator can take down a missing account, from a buyer who has left, but never change one. */

@@ -12,3 +12,9 @@ export function requireSellingShop(shop: { status: ShopStatus }): void {
   if (shop.status === 'suspended') throw new Refusal('shop_suspended');
   if (shop.status !== 'verified') throw new Refusal('shop_not_verified');
 }
+
+/** The same rule, in words for a buyer. */
+export function requireOpenShop(shop: { status: ShopStatus }): void {
+  if (shop.status === 'suspended') throw new Refusal('shop_suspended');
+  if (shop.status !== 'verified') throw new Refusal('shop_closed');
+}

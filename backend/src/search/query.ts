@@ -1,5 +1,6 @@
-import { glossary } from './glossary';
-import { plainWords, stemOf, typoKeysOf } from './words';
+import { glossary, trueOfEverything } from './glossary';
+import { isOneSlipApart } from './typos';
+import { plainWords, stemOf } from './words';
 
 /** One thing asked for. A product has to match every term, each in any of its ways. */
 export interface Term {
@@ -23,19 +24,19 @@ function meaningfulWords(text: string): string[] {
   return meaningful.length > 0 ? meaningful : words;
 }
 
-/** Each name in the glossary, as stems joined by spaces, with all the names of the same thing. */
+/** Each as its stems, joined by spaces. */
+function namesIn(line: string): string[] {
+  return line.split(',').map((name) => meaningfulWords(name).map(stemOf).join(' '));
+}
+
+/** Each name in the glossary, with all the names of the same thing. */
 const namesakes = new Map<string, string[]>();
-for (const line of glossary) {
-  const names = line.split(',').map((name) => meaningfulWords(name).map(stemOf).join(' '));
+for (const names of [...glossary, ...trueOfEverything].map(namesIn)) {
   for (const name of names) namesakes.set(name, [...(namesakes.get(name) ?? []), ...names]);
 }
 
 const glossaryWords = [...namesakes.keys()].filter((name) => !name.includes(' '));
-const glossaryWordsByTypo = new Map<string, string[]>();
-for (const word of glossaryWords) {
-  for (const key of typoKeysOf(word))
-    glossaryWordsByTypo.set(key, [...(glossaryWordsByTypo.get(key) ?? []), word]);
-}
+const idleNames = new Set(trueOfEverything.flatMap(namesIn));
 
 export function termsOf(text: string): Term[] {
   const words = meaningfulWords(text).slice(0, mostTerms);
@@ -47,7 +48,8 @@ export function termsOf(text: string): Term[] {
     if (namesakes.has(pair)) terms.splice(-1, 1, { stem: pair });
     else terms.push({ stem, beginning, isLongEnoughToGuess: word.length >= 4 });
   }
-  return terms;
+  const telling = terms.filter(({ stem }) => !idleNames.has(stem));
+  return telling.length > 0 ? telling : terms;
 }
 
 /** `catalogueWords` are real words near the terms. Given them, each term also forgives a typo. */
@@ -70,9 +72,7 @@ function completionsOf({ stem, beginning }: Term): string[] {
 }
 
 function nearWords({ stem }: Term, catalogueWords: string[]): string[] {
-  const keys = typoKeysOf(stem);
-  return [
-    ...keys.flatMap((key) => glossaryWordsByTypo.get(key) ?? []),
-    ...catalogueWords.filter((word) => typoKeysOf(word).some((key) => keys.includes(key))),
-  ];
+  // "Bague" is a ring, even when only bags are on sale.
+  if (namesakes.has(stem)) return [];
+  return [...glossaryWords, ...catalogueWords].filter((word) => isOneSlipApart(stem, word));
 }

@@ -42,16 +42,9 @@ export function stemOf(plainWord: string): string {
 
 /** What a text can be found by. Changing how words are folded means indexing every product again. */
 export function searchWordsOf(...texts: string[]): string[] {
-  // Arabic writes "and" onto the next word, where it cannot be told from a first letter.
+  // Arabic writes "and", "with" and "for" onto the next word, where each looks like a first letter.
   const words = plainWords(texts.join(' ')).flatMap((word) =>
-    /^و.../.test(word) ? [word, word.slice(1)] : word,
+    /^[وبل].../.test(word) ? [word, word.slice(1)] : word,
   );
   return [...new Set(words.map(stemOf))].toSorted();
-}
-
-/** Two words are one slip of the finger apart when they have one of these in common. */
-export function typoKeysOf(word: string): string[] {
-  const letters = [...word];
-  if (letters.length < 3) return [word];
-  return [word, ...letters.map((_, index) => letters.toSpliced(index, 1).join(''))];
 }

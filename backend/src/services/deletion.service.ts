@@ -1,26 +1,30 @@
 import type { Transaction } from '../db/database';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found } from '../errors/refusal';
 import {
   erasePerson,
-  eraseSettledShopAccounts,
+  eraseSettledShops,
   eraseShop,
   eraseUnorderedProjects,
 } from '../repositories/erasure.repository';
 import { insertInboxItems } from '../repositories/inbox.repository';
-import { findRefundsNeedingIban } from '../repositories/open-matters.repository';
+import {
+  findRefundsNeedingIban,
+  leaveIbanOnTransfers,
+} from '../repositories/open-matters.repository';
 import { lockUnpaidOrdersOfBuyer } from '../repositories/order.repository';
-import { lockProductsOfShop } from '../repositories/product.repository';
 import { lockShop } from '../repositories/shop.repository';
-import { lockAccount, type Account } from '../repositories/user.repository';
+import type { Account } from '../repositories/user.repository';
 import { forgetUnusedWords } from '../repositories/vocabulary.repository';
 import { cancelOrder } from './fulfilment.service';
 import { removeUnusedPhotos } from './media.service';
 import { systemStep } from './order-event.service';
 import { giveRefundIban } from './refund.service';
 import { stopSales } from './shop-closing.service';
+import { lockAccount } from './user-lock.service';
 
-/** `refundIban` is where the refunds still owed to this user should go. */
+/** `refundIban` is where refunds should go: those already owed to this user, and any to come. */
 export async function deleteAccount(
   dependencies: Dependencies,
   user: Account,
@@ -28,11 +32,12 @@ export async function deleteAccount(
 ): Promise<void> {
   const { database, clock } = dependencies;
   if (refundIban) {
+    await leaveIbanOnTransfers(database, user.id, refundIban);
     for (const { id } of await findRefundsNeedingIban(database, user.id))
       await giveRefundIban(dependencies, user, id, refundIban);
   }
 
-  await database.transaction(async (transaction) => {
+  await inTransaction(database, async (transaction) => {
     const account = await lockAccount(transaction, user.id);
     const now = clock.now();
     await closeShopOf(transaction, account, now);
@@ -42,7 +47,7 @@ export async function deleteAccount(
     await withdrawFromProjects(transaction, account, now);
     await erasePerson(transaction, account.id, now);
   });
-  await eraseSettledShopAccounts(database);
+  if (user.shopId) await forgetUnusedWords(database);
   await removeUnusedPhotos(dependencies, user.id);
 }
 
@@ -55,15 +60,17 @@ async function closeShopOf(
   const shop = found(await lockShop(transaction, shopId));
   await stopSales(transaction, shopId, ['awaiting_payment', 'paid', 'accepted'], now);
 
-  const products = await lockProductsOfShop(transaction, shopId);
   // Leaving does not lift a suspension, which holds the shop's payouts.
   const status = shop.status === 'suspended' ? 'suspended' : 'draft';
-  await eraseShop(transaction, shopId, { status, contact: shop.contact ?? email }, now);
-  const words = [shop.nameWords, ...products.map(({ allWords }) => allWords)]
-    .join(' ')
-    .replaceAll("'", '')
-    .split(' ');
-  await forgetUnusedWords(transaction, [...new Set(words)]);
+  // A new account still waits for its moderator, since the last payouts should go there.
+  const submittedAt = shop.requestedIban ? shop.submittedAt : null;
+  await eraseShop(
+    transaction,
+    shopId,
+    { status, submittedAt, contact: shop.contact ?? email },
+    now,
+  );
+  await eraseSettledShops(transaction, now);
 }
 
 async function withdrawFromProjects(

@@ -2,7 +2,8 @@ import type { OrderEventKind } from '@yedina/contract/order';
 import type { Shipment } from '@yedina/contract/shipment';
 import { insertPayout } from '../repositories/payout.repository';
 import { lockStock, moveStock } from '../repositories/stock.repository';
-import { changeOrder, type OrderStep } from './order-event.service';
+import { deadlineOf } from '../rules/orders';
+import { changeOrder, systemStep, type OrderStep } from './order-event.service';
 import { oweRefund } from './refund.service';
 
 export function acceptOrder(step: OrderStep): Promise<void> {
@@ -23,7 +24,11 @@ export function shipOrder(step: OrderStep, { carrier, trackingNo }: Shipment): P
 /** Delivered is final, so this is when money held by the platform becomes the shop's. */
 export async function deliverOrder(step: OrderStep): Promise<void> {
   const { transaction, order, now } = step;
-  await changeOrder(step, 'delivered', { status: 'delivered', problemReportedAt: null });
+  await changeOrder(step, 'delivered', {
+    status: 'delivered',
+    problemReportedAt: null,
+    refundIban: null,
+  });
   if (order.method === 'transfer') return;
   await insertPayout(transaction, {
     shopId: order.shopId,
@@ -65,6 +70,11 @@ export function reportProblem(step: OrderStep): Promise<void> {
   return changeOrder(step, 'problem_reported', { problemReportedAt: step.now });
 }
 
-export function closeProblem(step: OrderStep): Promise<void> {
-  return changeOrder(step, 'problem_closed', { problemReportedAt: null });
+export async function closeProblem(step: OrderStep): Promise<void> {
+  await changeOrder(step, 'problem_closed', { problemReportedAt: null });
+  // Left to the sweep, a delivery that is due could be put off for ever by reporting again.
+  const order = { ...step.order, problemReportedAt: null };
+  const deadline = deadlineOf(order);
+  if (order.status === 'shipped' && deadline && deadline <= step.now)
+    await deliverOrder(systemStep(step.transaction, order, step.now));
 }

@@ -1,9 +1,11 @@
 import type { Transaction } from '../db/database';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found } from '../errors/refusal';
 import { claimKey, findCreatedIds, saveCreatedIds } from '../repositories/idempotency.repository';
 import { onlyRow } from '../repositories/rows';
 import type { Account } from '../repositories/user.repository';
+import { waitForTurn } from './user-lock.service';
 
 /** A user asking for something to be created, with the key that makes a retry harmless. */
 export interface Creator {
@@ -18,7 +20,8 @@ export function createAllOnce(
   operation: string,
   create: (transaction: Transaction) => Promise<string[]>,
 ): Promise<string[]> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
+    await waitForTurn(transaction, user.id);
     if (!idempotencyKey) return create(transaction);
 
     const use = { userId: user.id, operation, key: idempotencyKey };

@@ -1,6 +1,7 @@
 import { photoWidths, type UploadedPhoto } from '@yedina/contract/media';
 import type { Queryable, Transaction } from '../db/database';
-import type { PhotoRow, PhotoUse } from '../db/media.schema';
+import type { PhotoUse } from '../db/media.schema';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import { sweepEach } from '../lib/sweep';
@@ -11,6 +12,7 @@ import {
   findPhotosUnusedSince,
   insertPhoto,
   markPhotosUsed,
+  type FoundPhoto,
 } from '../repositories/media.repository';
 import { isOnProjectOf } from '../repositories/project.repository';
 import { updateUser, type Account } from '../repositories/user.repository';
@@ -40,7 +42,7 @@ export async function saveProfilePhoto(
   original: Buffer,
 ): Promise<void> {
   const renditions = await makeRenditions(original);
-  await database.transaction(async (transaction) => {
+  await inTransaction(database, async (transaction) => {
     const { key } = await insertPhoto(transaction, {
       ownerId,
       usedFor: 'profile',
@@ -69,7 +71,7 @@ export async function readPhoto(
   wantedWidth: number,
 ): Promise<{ bytes: Buffer; isPublic: boolean }> {
   const photo = found(await findPhoto(database, key));
-  const isPublic = photo.usedFor === 'product';
+  const isPublic = photo.usedFor === 'product' && !photo.isHiddenByModerator;
   if (!isPublic && !(viewer && (await maySeePrivate(database, viewer, photo))))
     throw new Refusal('not_found');
 
@@ -80,9 +82,10 @@ export async function readPhoto(
 async function maySeePrivate(
   database: Queryable,
   viewer: Account,
-  photo: PhotoRow,
+  photo: FoundPhoto,
 ): Promise<boolean> {
   if (photo.ownerId === viewer.id) return true;
+  if (photo.isHiddenByModerator) return viewer.role === 'moderator';
   if (photo.usedFor !== 'project') return false;
   return viewer.role === 'moderator' || isOnProjectOf(database, viewer.id, photo.key);
 }
@@ -102,7 +105,7 @@ export async function removeUnusedPhotos(
   );
   await sweepEach(logger, unused, ({ id: key }) =>
     // If the files cannot be removed, the row comes back and the next sweep tries again.
-    database.transaction(async (transaction) => {
+    inTransaction(database, async (transaction) => {
       if (await deletePhotoIfUnused(transaction, key)) await mediaStorage.remove(key);
     }),
   );

@@ -8,7 +8,7 @@ import type { Dependencies } from '../dependencies';
 import { Refusal } from '../errors/refusal';
 import { insertOrder, insertOrderItems, type NewOrder } from '../repositories/order.repository';
 import type { Account } from '../repositories/user.repository';
-import { requireSellingShop } from '../rules/shops';
+import { requireOpenShop } from '../rules/shops';
 import { recordEvent } from './order-event.service';
 
 /** Short enough to read out at a bank counter, and without 0, O, 1 or I. */
@@ -63,7 +63,7 @@ export async function placeOrder(
 }
 
 function checkPurchase({ paymentGateway }: Dependencies, { buyer, shop, method }: Purchase): void {
-  requireSellingShop(shop);
+  requireOpenShop(shop);
   if (shop.ownerId === buyer.id) throw new Refusal('own_shop');
   if (buyer.role === 'business' && !buyer.companyName) throw new Refusal('company_name_needed');
   if (method !== 'transfer' && !paymentGateway) throw new Refusal('online_payment_off');

@@ -1,5 +1,6 @@
 import type { Order } from '@yedina/contract/order';
 import { needsExplanation, orderMoves, type OrderAction } from '@yedina/contract/order-moves';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import { findFullOrder } from '../repositories/full-order.repository';
@@ -31,7 +32,7 @@ export async function actOnOrder(
   { user, orderId, action, note }: OrderRequest,
   perform: (step: OrderStep) => Promise<void>,
 ): Promise<Order> {
-  await dependencies.database.transaction(async (transaction) => {
+  await inTransaction(dependencies.database, async (transaction) => {
     const order = found(await lockOrder(transaction, orderId));
     const party = partyOf(order, user);
     const now = dependencies.clock.now();

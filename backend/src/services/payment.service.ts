@@ -3,6 +3,7 @@ import type { Locale } from '@yedina/contract/locale';
 import type { Order, PaymentPage } from '@yedina/contract/order';
 import { orderMoves } from '@yedina/contract/order-moves';
 import type { PaymentAttemptRow } from '../db/payment.schema';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import {
@@ -29,8 +30,8 @@ import { requireOpenQrCharge } from './qr-charge.service';
 import { settleOrder } from './settlement.service';
 
 const linkMinutes = 30;
-/** A link with less time left than this is not offered again: typing a card takes a while. */
-const typingMinutes = 10;
+/** An older link is not offered again, since typing a card takes a while. */
+const reuseMinutes = 20;
 /** A payment begun just before its link expired can still be at the card's bank. */
 const lateCaptureMinutes = 60;
 
@@ -41,36 +42,58 @@ export async function startPayment(
   orderId: string,
   locale: Locale,
 ): Promise<PaymentPage> {
-  const order = await requirePayableOrder(dependencies, payer, orderId);
+  const payable = await requirePayableOrder(dependencies, payer, orderId);
   const earlierAttempts = await findUndecidedAttempts(dependencies.database, orderId);
   if (earlierAttempts.length > 0) {
     // One of them may have been paid without our hearing of it.
-    for (const attempt of earlierAttempts) await checkAttempt(dependencies, attempt);
+    for (const attempt of earlierAttempts) await checkOrSetAside(dependencies, attempt);
     await requirePayableOrder(dependencies, payer, orderId);
     const open = await findOpenAttempt(dependencies.database, orderId);
     if (open) return { paymentUrl: open.paymentUrl };
   }
-  const { paymentUrl } = await openAttempt(dependencies, payer, order, locale);
+  const { paymentUrl } = await openAttempt(dependencies, payer, payable, locale);
   return { paymentUrl };
+}
+
+/** A long-dead page that the gateway cannot read must not block its order. The sweep goes on asking. */
+async function checkOrSetAside(
+  dependencies: Dependencies,
+  attempt: PaymentAttemptRow,
+): Promise<void> {
+  try {
+    await checkAttempt(dependencies, attempt);
+  } catch (error) {
+    if (!isPastCapture(attempt, dependencies.clock.now())) throw error;
+    await closeAttempt(dependencies.database, attempt.id, 'abandoned');
+  }
+}
+
+interface PayableOrder {
+  order: OrderWithSeller;
+  /** When a page opened now should stop taking money. */
+  expiresAt: Date;
 }
 
 async function requirePayableOrder(
   dependencies: Dependencies,
   payer: Account,
   orderId: string,
-): Promise<OrderWithSeller> {
+): Promise<PayableOrder> {
   const order = found(await findOrder(dependencies.database, orderId));
   const party = partyOf(order, payer);
-  if (order.qrChargeId && party === 'buyer')
-    await requireOpenQrCharge(dependencies, order.qrChargeId);
-  requireMove(orderMoves, factsOf(order, dependencies.clock.now()), 'pay', party);
-  return order;
+  const charge =
+    order.qrChargeId && party === 'buyer'
+      ? await requireOpenQrCharge(dependencies, order.qrChargeId)
+      : null;
+  const now = dependencies.clock.now();
+  requireMove(orderMoves, factsOf(order, now), 'pay', party);
+  return { order, expiresAt: charge?.expiresAt ?? minutesAfter(now, linkMinutes) };
 }
 
 async function openAttempt(
   dependencies: Dependencies,
   payer: Account,
-  order: OrderWithSeller,
+  { order, expiresAt }: PayableOrder,
   locale: Locale,
 ): Promise<PaymentAttemptRow> {
   const { database, clock, settings } = dependencies;
@@ -78,7 +101,7 @@ async function openAttempt(
     id: randomUUID(),
     orderId: order.id,
     createdAt: clock.now(),
-    expiresAt: minutesAfter(clock.now(), linkMinutes),
+    expiresAt,
   };
   const request = {
     attemptReference: attempt.id.replaceAll('-', ''),
@@ -91,7 +114,7 @@ async function openAttempt(
     payer: { name: payer.name, email: payer.email, phone: order.address?.phone ?? null },
     returnUrl: `${settings.publicUrl}/payments/return/${attempt.id}`,
     notificationUrl: `${settings.publicUrl}/payments/notification`,
-    expiresAt: attempt.expiresAt,
+    expiresAt,
   };
   const page = await askGateway(dependencies, (gateway) =>
     gateway.createPayment(request, gatewayDeadline()),
@@ -113,7 +136,7 @@ export async function checkOrderPayment(
 ): Promise<Order> {
   partyOf(found(await findOrder(dependencies.database, orderId)), user);
   for (const attempt of await findUndecidedAttempts(dependencies.database, orderId)) {
-    await checkAttempt(dependencies, attempt);
+    await checkOrSetAside(dependencies, attempt);
   }
   return readOrder(dependencies, user, orderId);
 }
@@ -134,18 +157,19 @@ export async function checkAttempt(
   if (status !== 'open') await closeAttempt(database, attempt.id, status);
 }
 
+function isPastCapture({ expiresAt }: PaymentAttemptRow, now: Date): boolean {
+  return now >= minutesAfter(expiresAt, lateCaptureMinutes);
+}
+
 function statusOfUnpaid(
-  { expiresAt }: PaymentAttemptRow,
+  attempt: PaymentAttemptRow,
   { status }: PaymentState,
   now: Date,
 ): 'open' | 'abandoned' | 'expired' {
-  if (
-    status === 'expired' ||
-    status === 'refunded' ||
-    now >= minutesAfter(expiresAt, lateCaptureMinutes)
-  )
+  if (status === 'expired' || status === 'refunded' || isPastCapture(attempt, now))
     return 'expired';
-  if (status === 'failed' || minutesAfter(now, typingMinutes) >= expiresAt) return 'abandoned';
+  if (status === 'failed' || now >= minutesAfter(attempt.createdAt, reuseMinutes))
+    return 'abandoned';
   return 'open';
 }
 
@@ -154,7 +178,7 @@ function applyCapture(
   attempt: PaymentAttemptRow,
   amountMillimes: number,
 ): Promise<void> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const order = found(await lockOrder(transaction, attempt.orderId));
     const isNews = await markAttemptPaid(transaction, attempt.id, amountMillimes);
     if (!isNews) return;

@@ -1,4 +1,5 @@
-import type { Payout } from '@yedina/contract/payout';
+import type { Payout, SentMoney } from '@yedina/contract/payout';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import { insertInboxItems } from '../repositories/inbox.repository';
@@ -10,9 +11,9 @@ export function markPayoutSent(
   { database, clock }: Dependencies,
   moderator: Account,
   payoutId: string,
-  bankReference: string,
+  { bankReference, iban }: SentMoney,
 ): Promise<Payout> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const payout = found(await lockPayout(transaction, payoutId));
     const { order, shop } = payout;
     if (order.buyerId === moderator.id) throw new Refusal('not_allowed');
@@ -21,7 +22,7 @@ export function markPayoutSent(
 
     const proof = {
       status: 'sent',
-      iban: shop.iban,
+      iban: iban ?? shop.iban,
       bankReference,
       sentBy: moderator.id,
       sentAt: clock.now(),

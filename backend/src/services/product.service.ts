@@ -5,6 +5,7 @@ import {
   type ProductChanges,
   type ProductDetails,
 } from '@yedina/contract/product';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { parseInput } from '../errors/parse-input';
 import { found, Refusal } from '../errors/refusal';
@@ -70,7 +71,7 @@ export function changeProduct(
   productId: string,
   changes: ProductChanges,
 ): Promise<Product> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const product = found(await lockProduct(transaction, productId));
     if (product.shop.ownerId !== owner.id) throw new Refusal('not_found');
     checkStatusChange(product, changes);
@@ -101,7 +102,7 @@ export function moderateProduct(
   productId: string,
   reason: string | null,
 ): Promise<Product> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const product = found(await lockProduct(transaction, productId));
     if ((reason === null) === (product.hiddenReason === null)) throw new Refusal('already_decided');
     const changes = { status: 'hidden', hiddenReason: reason } as const;

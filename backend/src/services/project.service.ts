@@ -10,6 +10,7 @@ import { projectMoves, type ProjectAction } from '@yedina/contract/project-moves
 import { dayInTunis } from '@yedina/contract/tunis-time';
 import type { Transaction } from '../db/database';
 import type { ShopRow } from '../db/shop.schema';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { fieldMessage, found, Refusal } from '../errors/refusal';
 import { lockOrder, type OrderWithSeller } from '../repositories/order.repository';
@@ -23,7 +24,7 @@ import { holdShop } from '../repositories/shop.repository';
 import type { Account } from '../repositories/user.repository';
 import { partyOf, requireMove } from '../rules/moves';
 import { projectFactsOf } from '../rules/projects';
-import { requireSellingShop } from '../rules/shops';
+import { requireOpenShop, requireSellingShop } from '../rules/shops';
 import { toProject } from '../views/project.view';
 import { acceptOrder } from './fulfilment.service';
 import { createOnce, type Creator } from './idempotency.service';
@@ -56,7 +57,7 @@ export async function sendProject(
     if (details.deadline < dayInTunis(now))
       throw new Refusal('invalid_input', {}, { deadline: fieldMessage('deadline_passed') });
     const shop = found(await holdShop(transaction, details.shopId));
-    requireSellingShop(shop);
+    requireOpenShop(shop);
 
     const row = await insertProject(transaction, {
       ...details,
@@ -86,7 +87,7 @@ export async function quoteProject(
   projectId: string,
   { quoteMillimes, note }: Quote,
 ): Promise<Project> {
-  await dependencies.database.transaction(async (transaction) => {
+  await inTransaction(dependencies.database, async (transaction) => {
     const step = await beginMove(dependencies, transaction, { user, projectId, action: 'quote' });
     requireSellingShop(step.shop);
     if (quoteMillimes === step.project.quoteMillimes && !note) return;
@@ -100,7 +101,7 @@ export async function endProject(
   move: ProjectMove<'decline' | 'cancel'>,
   note: string | null,
 ): Promise<Project> {
-  await dependencies.database.transaction(async (transaction) => {
+  await inTransaction(dependencies.database, async (transaction) => {
     const status = move.action === 'decline' ? 'declined' : 'cancelled';
     await changeProject({ ...(await beginMove(dependencies, transaction, move)), note }, status, {
       status,

@@ -12,7 +12,7 @@ import {
   type FullQrCharge,
 } from '../repositories/qr-charge.repository';
 import { holdShop } from '../repositories/shop.repository';
-import { lockAccount, type Account } from '../repositories/user.repository';
+import type { Account } from '../repositories/user.repository';
 import { ownShopIdOf, requireSellingShop } from '../rules/shops';
 import { toQrCharge } from '../views/qr-charge.view';
 import { createOnce, type Creator } from './idempotency.service';
@@ -67,8 +67,10 @@ async function findCurrentCharge(
 export async function requireOpenQrCharge(
   dependencies: Dependencies,
   chargeId: string,
-): Promise<void> {
-  requireOpen(await findCurrentCharge(dependencies, chargeId));
+): Promise<FullQrCharge> {
+  const charge = await findCurrentCharge(dependencies, chargeId);
+  requireOpen(charge);
+  return charge;
 }
 
 function requireOpen({ status }: FullQrCharge): void {
@@ -102,8 +104,8 @@ export async function orderFromQrCharge(
     'order-from-qr-charge',
     async (transaction) => {
       requireOpen(charge);
-      // Locked, so that one payer scanning twice has one order.
-      const buyer = await lockAccount(transaction, creator.user.id);
+      const buyer = creator.user;
+      // One payer who scans twice has one order.
       const earlier = await findUnpaidQrOrder(transaction, chargeId, buyer.id);
       if (earlier) return earlier.id;
 

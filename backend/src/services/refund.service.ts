@@ -1,6 +1,8 @@
+import type { SentMoney } from '@yedina/contract/payout';
 import type { Refund, RefundReason } from '@yedina/contract/refund';
 import type { Transaction } from '../db/database';
 import type { RefundRow } from '../db/refund.schema';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import { insertInboxItems } from '../repositories/inbox.repository';
@@ -35,15 +37,19 @@ export async function oweRefund(
     reason,
     owedBy: wasTransfer ? 'shop' : 'platform',
     isByHand: wasTransfer,
+    iban: order.refundIban,
     nextTryAt: now,
     createdAt: now,
   });
+  const notice = aboutOrder(order, payment.amountMillimes, now);
   await insertInboxItems(transaction, [
-    {
-      ...aboutOrder(order, payment.amountMillimes, now),
-      userId: order.buyerId,
-      kind: wasTransfer ? 'refund_needs_iban' : 'refund_due',
-    },
+    order.refundIban
+      ? { ...notice, userId: order.sellerId, kind: 'refund_to_send' }
+      : {
+          ...notice,
+          userId: order.buyerId,
+          kind: wasTransfer ? 'refund_needs_iban' : 'refund_due',
+        },
   ]);
 }
 
@@ -53,7 +59,7 @@ export function giveRefundIban(
   refundId: string,
   iban: string,
 ): Promise<Refund> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const refund = await lockForAction(transaction, buyer, refundId, 'give-iban');
     await updateRefund(transaction, refundId, { iban });
     if (refund.owedBy === 'shop' && iban !== refund.iban) {
@@ -61,7 +67,7 @@ export function giveRefundIban(
         {
           ...aboutOrder(refund.order, refund.amountMillimes, clock.now()),
           userId: refund.order.sellerId,
-          kind: 'refund_to_send',
+          kind: refund.iban ? 'refund_account_changed' : 'refund_to_send',
         },
       ]);
     }
@@ -73,11 +79,16 @@ export function markRefundSent(
   { database, clock }: Dependencies,
   sender: Account,
   refundId: string,
-  bankReference: string,
+  { bankReference, iban }: SentMoney,
 ): Promise<Refund> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const refund = await lockForAction(transaction, sender, refundId, 'mark-sent');
-    const proof = { bankReference, sentBy: sender.id, sentAt: clock.now() };
+    const proof = {
+      bankReference,
+      iban: iban ?? refund.iban,
+      sentBy: sender.id,
+      sentAt: clock.now(),
+    };
     await closeRefund(transaction, refund, proof);
     return toRefund({ ...refund, ...proof, status: 'sent' }, sender);
   });
@@ -87,7 +98,7 @@ export function recordGatewayRefund(
   { database, clock }: Dependencies,
   refundId: string,
 ): Promise<void> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const refund = found(await lockRefund(transaction, refundId));
     if (refund.status === 'due') await closeRefund(transaction, refund, { sentAt: clock.now() });
   });

@@ -1,17 +1,20 @@
 import type { NewReview, ReviewChanges } from '@yedina/contract/review';
+import type { Transaction } from '../db/database';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import { findFullOrder, type FullOrder } from '../repositories/full-order.repository';
 import { insertInboxItems } from '../repositories/inbox.repository';
 import { insertDecision } from '../repositories/moderation.repository';
+import { findOrder } from '../repositories/order.repository';
 import {
   addToRatings,
   findReview,
   insertReview,
-  lockReview,
   updateReview,
   type ReviewWithAuthor,
 } from '../repositories/review.repository';
+import { lockShop } from '../repositories/shop.repository';
 import type { Account } from '../repositories/user.repository';
 import { partyOf } from '../rules/moves';
 import { isStillEditable } from '../rules/reviews';
@@ -25,6 +28,7 @@ export async function writeReview(
   written: NewReview,
 ): Promise<ReviewWithAuthor> {
   const reviewId = await createOnce(dependencies, creator, 'write-review', async (transaction) => {
+    await lockShopOf(transaction, await findOrder(transaction, orderId));
     const order = found(await findFullOrder(transaction, orderId));
     const { title } = requireReviewableLine(order, creator.user, written.productId);
     const createdAt = dependencies.clock.now();
@@ -51,6 +55,19 @@ export async function writeReview(
   return found(await findReview(dependencies.database, reviewId));
 }
 
+/** A shop's reviews change one at a time, and never while the shop is being erased. */
+async function lockShopOf(transaction: Transaction, subject?: { shopId: string }): Promise<void> {
+  await lockShop(transaction, found(subject).shopId);
+}
+
+async function lockReview(
+  transaction: Transaction,
+  reviewId: string,
+): Promise<ReviewWithAuthor | undefined> {
+  await lockShopOf(transaction, await findReview(transaction, reviewId));
+  return findReview(transaction, reviewId);
+}
+
 function requireReviewableLine(
   order: FullOrder,
   author: Account,
@@ -69,7 +86,7 @@ export function editReview(
   reviewId: string,
   changes: ReviewChanges,
 ): Promise<ReviewWithAuthor> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const review = found(await lockReview(transaction, reviewId));
     if (review.authorId !== author.id) throw new Refusal('not_found');
     if (!isStillEditable(review, clock.now())) throw new Refusal('review_locked');
@@ -86,7 +103,7 @@ export function reportReview(
   { database }: Dependencies,
   reviewId: string,
 ): Promise<ReviewWithAuthor> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const review = found(await lockReview(transaction, reviewId));
     if (review.isHidden) throw new Refusal('not_found');
     await updateReview(transaction, reviewId, { reported: true });
@@ -100,7 +117,7 @@ export function moderateReview(
   reviewId: string,
   verdict: 'keep' | 'hide',
 ): Promise<ReviewWithAuthor> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const review = found(await lockReview(transaction, reviewId));
     if (review.authorId === moderator.id) throw new Refusal('not_allowed');
     if (!review.reported) throw new Refusal('already_decided');

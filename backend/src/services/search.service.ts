@@ -1,26 +1,16 @@
 import type { Page } from '@yedina/contract/page';
 import type { CatalogueQuery } from '@yedina/contract/product';
-import { z } from 'zod';
 import type { Queryable } from '../db/database';
-import { parseInput } from '../errors/parse-input';
 import {
   listCatalogue,
   type SummaryRow,
   type WordMatch,
 } from '../repositories/catalogue.repository';
 import { findWordsNear } from '../repositories/vocabulary.repository';
+import { readSearchCursor, writeSearchCursor, type SearchPlace } from '../search/cursor';
 import { termsOf, toTsQuery, type Term } from '../search/query';
 
 type Results = Page<SummaryRow>;
-type Words = Omit<WordMatch, 'within'>;
-
-/** A search's cursor: which spelling it went on with, in which part of the text, and how far. */
-const cursorSchema = z.object({
-  cursor: z
-    .string()
-    .transform((cursor) => (cursor || 'typed.title.').split('.'))
-    .pipe(z.tuple([z.enum(['typed', 'corrected']), z.enum(['title', 'rest']), z.string()])),
-});
 
 /** Looks for the words as typed. Only if nothing has them does it forgive a typo. */
 export async function searchCatalogue(
@@ -30,49 +20,51 @@ export async function searchCatalogue(
   if (!query.q) return listCatalogue(database, query);
   const terms = termsOf(query.q);
   if (terms.length === 0) return { items: [], nextCursor: null };
+  if (query.cursor) return searchFrom(database, query, terms, readSearchCursor(query.cursor));
 
-  const [spelling, part, cursor] = parseInput(cursorSchema, { cursor: query.cursor ?? '' }).cursor;
-  if (spelling === 'typed') {
-    const results = await titlesFirst(database, { ...query, cursor }, wordsOf(terms), part);
-    if (results.items.length > 0 || query.cursor) return marked('typed', results);
-  }
-  const nearWords = await findWordsNear(
-    database,
-    terms.map(({ stem }) => stem),
-  );
-  return marked(
-    'corrected',
-    await titlesFirst(database, { ...query, cursor }, wordsOf(terms, nearWords), part),
-  );
+  const start = { within: query.sort ? 'anything' : 'title', after: '' } as const;
+  const asTyped = await searchFrom(database, query, terms, { ...start, spelling: 'typed' });
+  if (asTyped.items.length > 0) return asTyped;
+  return searchFrom(database, query, terms, { ...start, spelling: 'corrected' });
 }
 
-function wordsOf(terms: Term[], nearWords?: string[]): Words {
-  return { tsQuery: toTsQuery(terms, nearWords), termCount: terms.length };
-}
-
-/** Two plain lists end to end, since ranking every match slows down as the catalogue grows. */
-async function titlesFirst(
+/** Titles, then the rest: two plain lists, since ranking every match slows as the catalogue grows. */
+async function searchFrom(
   database: Queryable,
   query: CatalogueQuery,
-  words: Words,
-  part: 'title' | 'rest',
+  terms: Term[],
+  place: SearchPlace,
 ): Promise<Results> {
-  const list = (within: WordMatch['within'], page = query): Promise<Results> =>
-    listCatalogue(database, page, { ...words, within });
-  if (query.sort) return marked('rest', await list('anything'));
-  if (part === 'rest') return marked('rest', await list('the rest'));
+  const { spelling } = place;
+  const nearWords =
+    spelling === 'corrected'
+      ? await findWordsNear(
+          database,
+          terms.map(({ stem }) => stem),
+        )
+      : undefined;
+  const words = { tsQuery: toTsQuery(terms, nearWords), termCount: terms.length };
 
-  const titles = await list('title');
-  if (titles.nextCursor) return marked('title', titles);
+  async function list(
+    within: WordMatch['within'],
+    cursor: string,
+    limit: number,
+  ): Promise<Results> {
+    const { items, nextCursor: after } = await listCatalogue(
+      database,
+      { ...query, cursor, limit },
+      { ...words, within },
+    );
+    return { items, nextCursor: after && writeSearchCursor({ spelling, within, after }) };
+  }
 
-  const room = query.limit - titles.items.length;
-  const rest = await list('the rest', { ...query, cursor: undefined, limit: room || 1 });
-  // With no room left, all that matters is whether the rest has a beginning.
-  if (room === 0)
-    return marked('rest', { ...titles, nextCursor: rest.items.length > 0 ? '' : null });
-  return marked('rest', { ...rest, items: [...titles.items, ...rest.items] });
-}
+  const first = await list(place.within, place.after, query.limit);
+  if (place.within !== 'title' || first.nextCursor) return first;
 
-function marked(mark: string, { items, nextCursor }: Results): Results {
-  return { items, nextCursor: nextCursor === null ? null : `${mark}.${nextCursor}` };
+  const room = query.limit - first.items.length;
+  const rest = await list('rest', '', room || 1);
+  if (room > 0) return { ...rest, items: [...first.items, ...rest.items] };
+  // The titles filled the page exactly, so the next one starts the rest, if there is any.
+  if (rest.items.length === 0) return first;
+  return { ...first, nextCursor: writeSearchCursor({ spelling, within: 'rest', after: '' }) };
 }

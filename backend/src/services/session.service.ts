@@ -14,13 +14,18 @@ const sessionDays = 365;
 
 export async function openSession(dependencies: Dependencies, userId: string): Promise<Session> {
   const { database, clock } = dependencies;
-  const token = randomSecret();
-  await insertSession(database, {
-    tokenHash: hashSecret(token),
-    userId,
-    expiresAt: daysAfter(clock.now(), sessionDays),
-  });
+  const token = await issueToken(dependencies, userId, daysAfter(clock.now(), sessionDays));
   return { token, user: await describeUser(dependencies, await getAccount(database, userId)) };
+}
+
+export async function issueToken(
+  { database }: Dependencies,
+  userId: string,
+  expiresAt: Date,
+): Promise<string> {
+  const token = randomSecret();
+  await insertSession(database, { tokenHash: hashSecret(token), userId, expiresAt });
+  return token;
 }
 
 export function findSessionUser(

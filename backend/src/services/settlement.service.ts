@@ -42,7 +42,7 @@ export function confirmTransfer(step: OrderStep): Promise<void> {
 export async function recordLateTransfer(step: OrderStep): Promise<void> {
   const transfer = transferFor(step.order);
   await changeOrder(step, 'late_transfer', receiptOf(transfer, step.now));
-  await settleOrder(step, transfer);
+  await oweRefund(step, transfer, 'paid_too_late');
 }
 
 function transferFor(order: OrderRow): Payment {

@@ -1,6 +1,7 @@
 import type { PrivateShop } from '@yedina/contract/shop';
 import type { NewDecision } from '../db/moderation.schema';
 import type { ShopRow } from '../db/shop.schema';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import type { NoticeKind } from '../locales/notices';
@@ -82,7 +83,7 @@ export function ruleOnShop(
   shopId: string,
   judge: Judge,
 ): Promise<PrivateShop> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const createdAt = clock.now();
     const before = found(await lockShop(transaction, shopId));
     const { kind, changes, reason } = judge(before, createdAt);

@@ -2,11 +2,12 @@ import type { Dashboard } from '@yedina/contract/dashboard';
 import type { PrivateShop, Shop, ShopChanges, ShopDetails } from '@yedina/contract/shop';
 import type { Queryable, Transaction } from '../db/database';
 import type { ShopRow } from '../db/shop.schema';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { found, Refusal } from '../errors/refusal';
 import { getShopFigures } from '../repositories/dashboard.repository';
 import { findShop, insertShop, lockShop, updateShop } from '../repositories/shop.repository';
-import { lockAccount, type Account } from '../repositories/user.repository';
+import { getAccount, type Account } from '../repositories/user.repository';
 import { isInsider } from '../rules/roles';
 import { ownShopIdOf } from '../rules/shops';
 import { toPrivateShop, toShop } from '../views/shop.view';
@@ -19,7 +20,7 @@ export async function openShop(
   details: ShopDetails,
 ): Promise<PrivateShop> {
   const shopId = await createOnce(dependencies, creator, 'open-shop', async (transaction) => {
-    const owner = await lockAccount(transaction, creator.user.id);
+    const owner = await getAccount(transaction, creator.user.id);
     if (owner.role !== 'artisan') throw new Refusal('not_allowed');
     if (owner.shopId) throw new Refusal('shop_exists');
     const shop = await insertShop(transaction, {
@@ -62,7 +63,7 @@ export function changeShop(
   shopId: string,
   changes: ShopChanges,
 ): Promise<PrivateShop> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const shop = await lockOwnShop(transaction, owner, shopId);
     const update = shop.verifiedAt
       ? holdingBackSensitiveChanges(shop, changes, clock.now())
@@ -107,7 +108,7 @@ export function submitShop(
   owner: Account,
   shopId: string,
 ): Promise<PrivateShop> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const shop = await lockOwnShop(transaction, owner, shopId);
     if (shop.status === 'pending') return toPrivateShop(shop);
     if (shop.status !== 'draft') throw new Refusal('shop_moved_on');

@@ -18,7 +18,8 @@ import {
   spendNonce,
   spendTicket,
 } from '../repositories/sign-in.repository';
-import { openSession } from './session.service';
+import { findAccountByIdentity } from '../repositories/user.repository';
+import { issueToken, openSession } from './session.service';
 import { enrolIdentity } from './user.service';
 
 // Long enough to type a password and a second factor with a screen reader.
@@ -102,6 +103,26 @@ export async function signInWithIdToken(
     preferences,
   });
   return openSession(dependencies, userId);
+}
+
+/** The last two steps, for a web page: a token good for minutes, or null. It makes no account. */
+export async function signInBriefly(
+  dependencies: Dependencies,
+  exchange: TicketExchange,
+): Promise<string | null> {
+  const providerToken = await exchangeTicket(dependencies, exchange);
+  const { subject } = await proveIdentity(dependencies, providerToken);
+  const account = await findAccountByIdentity(
+    dependencies.database,
+    providerToken.provider,
+    subject,
+  );
+  if (!account) return null;
+  return issueToken(
+    dependencies,
+    account.id,
+    minutesAfter(dependencies.clock.now(), attemptMinutes),
+  );
 }
 
 function requireProvider(

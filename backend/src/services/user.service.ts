@@ -2,6 +2,7 @@ import type { Provider } from '@yedina/contract/auth';
 import { defaultLocale } from '@yedina/contract/locale';
 import type { Preferences, User, UserChanges } from '@yedina/contract/user';
 import type { Database, Queryable } from '../db/database';
+import { inTransaction } from '../db/transaction';
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../errors/refusal';
 import { StartupFailure } from '../errors/startup-failure';
@@ -10,7 +11,6 @@ import { translate } from '../locales/translate';
 import {
   findUsersByEmailOrId,
   hasBusinessRecords,
-  lockAccount,
   releasePushToken,
   updateUser,
   upsertUser,
@@ -18,6 +18,7 @@ import {
 } from '../repositories/user.repository';
 import { toUser } from '../views/user.view';
 import { saveProfilePhoto } from './media.service';
+import { lockAccount } from './user-lock.service';
 
 interface Enrolment {
   provider: Provider;
@@ -53,8 +54,7 @@ export async function enrolIdentity(
 }
 
 async function canChangeRole(database: Queryable, { id, role, shopId }: Account): Promise<boolean> {
-  if (role === 'business') return !(await hasBusinessRecords(database, id));
-  return role !== 'moderator' && shopId === null;
+  return role !== 'moderator' && shopId === null && !(await hasBusinessRecords(database, id));
 }
 
 export async function describeUser(
@@ -69,20 +69,20 @@ export function changeUser(
   userId: string,
   changes: UserChanges,
 ): Promise<Account> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
+    if (changes.pushToken) await releasePushToken(transaction, changes.pushToken);
     const account = await lockAccount(transaction, userId);
     const changesRole = changes.role !== undefined && changes.role !== account.role;
     if (changesRole && !(await canChangeRole(transaction, account)))
       throw new Refusal('role_locked');
 
-    if (changes.pushToken) await releasePushToken(transaction, changes.pushToken);
     await updateUser(transaction, userId, changes);
     return { ...account, ...changes };
   });
 }
 
 export function makeModerator(database: Database, emailOrId: string): Promise<Account> {
-  return database.transaction(async (transaction) => {
+  return inTransaction(database, async (transaction) => {
     const matches = await findUsersByEmailOrId(transaction, emailOrId);
     // Facebook does not vouch for its users' e-mail addresses.
     const [user, ...others] = matches.filter(

@@ -2,7 +2,7 @@ import type { Refund } from '@yedina/contract/refund';
 import type { RefundWithOrder } from '../repositories/refund.repository';
 import type { Account } from '../repositories/user.repository';
 import { partyOf } from '../rules/moves';
-import { mayPayRefund, obstacleToRefundAction } from '../rules/refunds';
+import { maySeeRefundIban, obstacleToRefundAction } from '../rules/refunds';
 
 export function toRefund(refund: RefundWithOrder, viewer: Account): Refund {
   const party = partyOf(refund.order, viewer);
@@ -17,7 +17,7 @@ export function toRefund(refund: RefundWithOrder, viewer: Account): Refund {
     status: refund.status,
     isByHand: refund.isByHand,
     actions: actions.filter((action) => !obstacleToRefundAction(refund, action, party)),
-    iban: party === 'buyer' || mayPayRefund(refund, party) ? refund.iban : null,
+    iban: maySeeRefundIban(refund, party) ? refund.iban : null,
     paymentRef: refund.paymentRef,
     bankReference: refund.bankReference,
     sentAt: refund.sentAt?.toISOString() ?? null,

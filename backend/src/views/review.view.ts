@@ -34,8 +34,11 @@ function whatWasWritten({
   return { id, productId, stars, text, createdAt: createdAt.toISOString() };
 }
 
+/** Abd Allah, Abou Bakr and Nour Eddine are each one name, which Arabic writes as two words. */
+const oneName = /(?:(?:عبد|[أا]بو|[أا]م)\s+)?\S+(?:\s+(?:الدين|الله)(?!\S))?/g;
+
 function firstNameAndInitial(fullName: string): string {
-  const [firstName = '', nextName = ''] = fullName.trim().split(/\s+/);
+  const [firstName = '', nextName = ''] = fullName.match(oneName) ?? [];
   // Most Arabic family names begin with the article, whose initial says nothing.
   const [initial] = nextName.replace(/^ال(?=.)/, '');
   return initial ? `${firstName} ${initial.toUpperCase()}.` : firstName;

@@ -49,8 +49,11 @@ export const admitted = {
     anyone,
   ),
   ...each(['GET /delete-account', 'GET /delete-account/:provider'], anyone),
-  // No session opens these two: one takes the operator's token, the other a fresh sign-in.
-  ...each(['GET /metrics', 'POST /delete-account'], []),
+  // No session opens these: the first takes the operator's token, the others a browser's cookie.
+  ...each(
+    ['GET /metrics', 'GET /signed-in', 'GET /confirm-deletion', 'POST /confirm-deletion'],
+    [],
+  ),
 
   ...each(
     [

@@ -16,11 +16,16 @@ const paths = {
   privacy: '/privacy',
   terms: '/terms',
   'delete-account': '/delete-account',
-  'confirm-deletion': '/delete-account?ticket=example',
+
   'unknown-code': '/qr/unknown',
 };
 
 export async function walkWebPages(visit: Visit): Promise<void> {
   for (const [name, path] of Object.entries(paths))
     await visitWebPage(visit, `${visit.stack.url}${path}`, name);
+
+  await visit.page.goto(`${visit.stack.url}/delete-account/google`);
+  await visit.page.locator('button[value=shopper]').click();
+  await visit.page.waitForURL(/confirm-deletion/);
+  await visitWebPage(visit, visit.page.url(), 'confirm-deletion');
 }

@@ -1,7 +1,9 @@
+import type { Locale } from '@yedina/contract/locale';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { spokenForm } from '../lib/spoken-form';
-import { useRuntime } from '../providers/runtime-context';
+import { languageOf } from '../lib/utterances';
+import { useLocale, useRuntime } from '../providers/runtime-context';
 import type { PagedQuery } from './queries';
 
 export function useSpokenForm(): (text: string) => string {
@@ -35,4 +37,10 @@ export function useConfirmation(): (text: string) => void {
     device.haptics.success();
     toast.setState({ text });
   };
+}
+
+/** Left alone, VoiceOver reads every text in the phone's language. */
+export function useLanguageOf(text: string): Locale {
+  const locale = useLocale();
+  return languageOf(text, locale) ?? locale;
 }

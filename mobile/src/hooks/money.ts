@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { Payout } from '@yedina/contract/payout';
+import type { Payout, SentMoney } from '@yedina/contract/payout';
 import type { Refund } from '@yedina/contract/refund';
 import { useRuntime } from '../providers/runtime-context';
 import { fetchPayouts, markPayoutSent } from '../services/payouts';
@@ -11,10 +11,10 @@ export function usePayouts(): PagedQuery<Payout> {
   return usePagedQuery(['payouts'], (cursor) => fetchPayouts(api, cursor));
 }
 
-export function useMarkPayoutSent(payoutId: string): UseMutationResult<Payout, Error, string> {
+export function useMarkPayoutSent(payoutId: string): UseMutationResult<Payout, Error, SentMoney> {
   const { api } = useRuntime();
   return useMutation({
-    mutationFn: (bankReference) => markPayoutSent(api, payoutId, bankReference),
+    mutationFn: (sent) => markPayoutSent(api, payoutId, sent),
   });
 }
 
@@ -28,9 +28,9 @@ export function useGiveRefundIban(refundId: string): UseMutationResult<Refund, E
   return useMutation({ mutationFn: (iban) => giveRefundIban(api, refundId, iban) });
 }
 
-export function useMarkRefundSent(refundId: string): UseMutationResult<Refund, Error, string> {
+export function useMarkRefundSent(refundId: string): UseMutationResult<Refund, Error, SentMoney> {
   const { api } = useRuntime();
   return useMutation({
-    mutationFn: (bankReference) => markRefundSent(api, refundId, bankReference),
+    mutationFn: (sent) => markRefundSent(api, refundId, sent),
   });
 }

@@ -1,4 +1,5 @@
 import { certificateTexts } from '@yedina/contract/certificate-texts';
+import { openMatterTexts } from '@yedina/contract/deletion-texts';
 import { categoryNames } from '@yedina/contract/product';
 import { account } from './texts/account';
 import { cart } from './texts/cart';
@@ -38,6 +39,7 @@ import { voice } from './texts/voice';
 export const areas = {
   categories: categoryNames,
   certificate: certificateTexts,
+  openMatters: openMatterTexts,
   account,
   cart,
   certificates,

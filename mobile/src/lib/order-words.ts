@@ -16,6 +16,8 @@ export function describeNextStep(order: Order, t: TFunction, locale: Locale): st
   if (order.hasOpenProblem) return t(`nextSteps.${party}_problem`);
   if (status === 'cancelled' || status === 'rejected') return t(`nextSteps.${status}`);
 
+  if (status === 'awaiting_payment' && order.method === 'qr') return t('nextSteps.awaiting_qr');
+
   const stage =
     status === 'awaiting_payment' && order.method === 'transfer' ? 'awaiting_transfer' : status;
   const deadline = order.deadline ? formatMoment(order.deadline, locale) : '';

@@ -6,10 +6,17 @@ interface Utterance {
   locale: Locale;
 }
 
+/** By its script. Nothing for a text that has no letters, or has both kinds. */
+export function languageOf(text: string, interfaceLocale: Locale): Locale | undefined {
+  const isArabic = hasArabicLetters(text);
+  if (isArabic === hasLatinLetters(text)) return undefined;
+  if (isArabic) return 'ar';
+  // In Tunisia, Latin letters beside Arabic are French.
+  return interfaceLocale === 'ar' ? 'fr' : interfaceLocale;
+}
+
 /** Cuts a text where its script changes. Figures and signs go with the word that follows them. */
 export function splitByScript(text: string, interfaceLocale: Locale): Utterance[] {
-  // In Tunisia, Latin letters beside Arabic are French.
-  const latinLocale = interfaceLocale === 'ar' ? 'fr' : interfaceLocale;
   const utterances: Utterance[] = [];
 
   function add(words: string[], locale: Locale): void {
@@ -22,8 +29,8 @@ export function splitByScript(text: string, interfaceLocale: Locale): Utterance[
     const waiting: string[] = [];
     for (const word of line.split(/\s+/).filter(Boolean)) {
       waiting.push(word);
-      if (hasArabicLetters(word)) add(waiting.splice(0), 'ar');
-      else if (hasLatinLetters(word)) add(waiting.splice(0), latinLocale);
+      const locale = languageOf(word, interfaceLocale);
+      if (locale) add(waiting.splice(0), locale);
     }
     if (waiting.length > 0) add(waiting, utterances.at(-1)?.locale ?? interfaceLocale);
   }

@@ -17,12 +17,18 @@ export class CallFailure extends Error {
 
 export function toCallFailure(error: unknown): CallFailure {
   if (!isAxiosError(error)) return new CallFailure('unexpected');
-  if (error.code === AxiosError.ETIMEDOUT) return new CallFailure('slow');
+  if (hasTimedOut(error)) return new CallFailure('slow');
   const refusal = errorBodySchema.safeParse(error.response?.data).data?.error;
   if (refusal)
     return new CallFailure(refusal.code === 'server_fault' ? 'unexpected' : 'refused', refusal);
   // No answer, or one from a proxy that could not reach the server either.
   return new CallFailure((error.response?.status ?? 500) >= 500 ? 'offline' : 'unexpected');
+}
+
+/** On Android, React Native reports a timeout as a lost network, with this word for a body. */
+function hasTimedOut({ code, response, request }: AxiosError): boolean {
+  const body = (request as XMLHttpRequest | undefined)?.responseText;
+  return code === AxiosError.ETIMEDOUT || (!response && body === 'timeout');
 }
 
 export function failureKindOf(error: unknown): FailureKind {

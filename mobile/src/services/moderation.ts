@@ -19,6 +19,7 @@ export interface QueueItems {
   'shop-changes': PrivateShop;
   'suspended-shops': PrivateShop;
   problems: Order;
+  'unanswered-orders': Order;
   transfers: Order;
   payouts: Payout;
   refunds: Refund;
@@ -33,6 +34,7 @@ const queueSchemas: { [Name in Queue]: z.ZodType<Page<QueueItems[Name]>> } = {
   'shop-changes': privateShopPageSchema,
   'suspended-shops': privateShopPageSchema,
   problems: orderPageSchema,
+  'unanswered-orders': orderPageSchema,
   transfers: orderPageSchema,
   payouts: payoutPageSchema,
   refunds: refundPageSchema,

@@ -1,4 +1,5 @@
 import { pageSchema, type Page } from '@yedina/contract/page';
+import type { SentMoney } from '@yedina/contract/payout';
 import { refundSchema, type Refund } from '@yedina/contract/refund';
 import type { Api } from './api';
 
@@ -12,6 +13,6 @@ export function giveRefundIban(api: Api, refundId: string, iban: string): Promis
   return api.post(refundSchema, `/refunds/${refundId}/give-iban`, { iban });
 }
 
-export function markRefundSent(api: Api, refundId: string, bankReference: string): Promise<Refund> {
-  return api.post(refundSchema, `/refunds/${refundId}/mark-sent`, { bankReference });
+export function markRefundSent(api: Api, refundId: string, sent: SentMoney): Promise<Refund> {
+  return api.post(refundSchema, `/refunds/${refundId}/mark-sent`, sent);
 }

@@ -1,4 +1,5 @@
 import { request } from 'node:http';
+import { Platform } from 'react-native';
 
 /** The line between the phone and the server, which a test can cut. */
 export const line = {
@@ -53,13 +54,19 @@ export class XMLHttpRequestOnNode {
     return '';
   }
 
+  /** As each platform's networking does it. */
+  timeOut() {
+    if (Platform.OS === 'ios') return this.ontimeout();
+    this.responseText = 'timeout';
+    this.onerror();
+  }
+
   send(body) {
     const name = `${this.method} ${new URL(this.url).pathname}`;
     line.requests.push(name);
     const fault = line.fault(name);
     if (fault === 'before') return setImmediate(() => this.onerror());
-    if (fault === 'timeout') return setImmediate(() => this.ontimeout());
-
+    if (fault === 'timeout') return setImmediate(() => this.timeOut());
     if (fault === 'hang') return;
 
     line.underWay += 1;

@@ -21,6 +21,8 @@ export function PhotoCapture({ onPhoto, onClose }: PhotoCaptureProps): ReactNode
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [picture, setPicture] = useState<Picture | null>(null);
+  // The first step may open the photo library, which iOS must not do while this is still opening.
+  const [isShown, setIsShown] = useState(false);
   const goBack = picture ? (): void => setPicture(null) : onClose;
 
   function finish(photo: DraftPhoto): void {
@@ -29,11 +31,16 @@ export function PhotoCapture({ onPhoto, onClose }: PhotoCaptureProps): ReactNode
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={goBack}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      onShow={() => setIsShown(true)}
+      onRequestClose={goBack}
+    >
       <FocusMemory value={null}>
         <Frame>
           <Stack
-            aria-modal
+            accessibilityViewIsModal
             onAccessibilityEscape={goBack}
             grows
             gap={0}
@@ -46,7 +53,7 @@ export function PhotoCapture({ onPhoto, onClose }: PhotoCaptureProps): ReactNode
             {picture ? (
               <CropStep key={picture.uri} picture={picture} onTurned={setPicture} onDone={finish} />
             ) : (
-              <CameraStep onPicture={setPicture} />
+              isShown && <CameraStep onPicture={setPicture} />
             )}
           </Stack>
         </Frame>

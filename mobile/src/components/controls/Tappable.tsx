@@ -12,7 +12,7 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
-import { useSpokenForm } from '../../hooks/feedback';
+import { useLanguageOf, useSpokenForm } from '../../hooks/feedback';
 import { useRuntime } from '../../providers/runtime-context';
 import { useTheme } from '../../theme/styles';
 import { FocusMemory } from '../layout/focus-memory';
@@ -68,6 +68,7 @@ export function Tappable({
       ref={view}
       role={role}
       aria-label={useSpokenForm()(label)}
+      accessibilityLanguage={useLanguageOf(label)}
       accessibilityHint={hint}
       disabled={isDisabled}
       onPress={press}

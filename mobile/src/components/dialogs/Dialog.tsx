@@ -42,9 +42,13 @@ export function Dialog({ title, closeLabel, onClose, children }: DialogProps): R
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.scrim}
+      >
         <View
-          aria-modal
+          accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           style={[styles.dialog, { marginTop: top + 8, marginBottom: bottom + 8 }]}
         >

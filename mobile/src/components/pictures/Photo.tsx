@@ -34,7 +34,10 @@ export function Photo({
   const { api, device, session } = useRuntime();
   const styles = useStyles();
   const isStill = useReducedMotion();
-  const headers = isPrivate ? { Authorization: `Bearer ${session.getState().token}` } : undefined;
+  const { token, user } = session.getState();
+  // These two also meet the photos of products that a moderator has hidden.
+  const isInsider = user?.role === 'artisan' || user?.role === 'moderator';
+  const headers = isPrivate || isInsider ? { Authorization: `Bearer ${token}` } : undefined;
   const remote = photoKey ? { uri: photoUrl(api, photoKey, size), headers } : null;
   const source = fileName ? { uri: device.files.uriOf(fileName) } : remote;
 

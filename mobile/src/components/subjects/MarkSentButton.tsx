@@ -1,17 +1,17 @@
-import { bankReferenceSchema } from '@yedina/contract/payout';
+import { sentMoneySchema, type SentMoney } from '@yedina/contract/payout';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DialogButton } from '../dialogs/DialogButton';
 import { AskDialog } from '../dialogs/FormDialog';
 
 interface MarkSentButtonProps {
-  money: { amountMillimes: number; orderReference: string };
-  onSent: (bankReference: string) => Promise<unknown>;
+  money: { amountMillimes: number; orderReference: string; iban: string | null };
+  onSent: (sent: SentMoney) => Promise<unknown>;
 }
 
 export function MarkSentButton({ money, onSent }: MarkSentButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { amountMillimes: amount, orderReference: reference } = money;
+  const { amountMillimes: amount, orderReference: reference, iban } = money;
   return (
     <DialogButton
       icon="send"
@@ -24,10 +24,10 @@ export function MarkSentButton({ money, onSent }: MarkSentButtonProps): ReactNod
           title={t('money.markSent')}
           message={t('money.markSentMessage', { amount, reference })}
           field={{ label: t('money.bankReference'), isCode: true, autoCapitalize: 'characters' }}
-          schema={bankReferenceSchema.shape.bankReference}
+          schema={sentMoneySchema.shape.bankReference}
           confirmLabel={t('common.confirm')}
           doneText={t('common.done')}
-          onAnswer={onSent}
+          onAnswer={(bankReference) => onSent({ bankReference, iban })}
           onClose={close}
         />
       )}

@@ -1,7 +1,7 @@
 import { hasArabicLetters, hasLatinLetters } from '@yedina/contract/direction';
 import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type HostInstance, type TextStyle } from 'react-native';
-import { useSpokenForm } from '../../hooks/feedback';
+import { useLanguageOf, useSpokenForm } from '../../hooks/feedback';
 import { useDevice } from '../../providers/runtime-context';
 import type { Tone } from '../../theme/colours';
 import { useTheme } from '../../theme/styles';
@@ -40,6 +40,7 @@ export function Text({
       ref={ref}
       role={isHeading ? 'heading' : undefined}
       aria-label={spoken === children ? undefined : spoken}
+      accessibilityLanguage={useLanguageOf(spoken)}
       numberOfLines={lines}
       // Five tabs share one row; their icons and spoken labels carry them at any size.
       maxFontSizeMultiplier={variant === 'tab' ? 1.2 : undefined}

@@ -77,4 +77,9 @@ export const moderator = {
     ar: 'سيتمكن المتجر من نشر «{{name}}» من جديد.',
     en: 'The shop will be able to publish “{{name}}” again.',
   },
+  'queue_unanswered-orders': {
+    fr: 'Commandes sans réponse',
+    ar: 'طلبات بلا رد',
+    en: 'Unanswered orders',
+  },
 } as const satisfies Texts;

@@ -119,4 +119,9 @@ export const nextSteps = {
     ar: 'لم يتمكن المتجر من تلبية هذا الطلب.',
     en: 'The shop could not fulfil this order.',
   },
+  awaiting_qr: {
+    fr: 'Le paiement est possible tant que le code QR est valable.',
+    ar: 'يمكن الدفع ما دام رمز QR صالحا.',
+    en: 'It can be paid for as long as its QR code lasts.',
+  },
 } as const satisfies Texts;

@@ -17,31 +17,6 @@ export const privacy = {
     ar: 'لا توجد طلبات ولا مشاريع جارية.',
     en: 'No order or project is open.',
   },
-  unpaidOrders: {
-    fr: 'Commandes non payées, qui seront annulées : {{number}}.',
-    ar: 'طلبات غير مدفوعة ستُلغى: {{number}}.',
-    en: 'Unpaid orders, which will be cancelled: {{number}}.',
-  },
-  purchasesUnderWay: {
-    fr: 'Achats payés, qui seront livrés sans que vous puissiez les suivre : {{number}}.',
-    ar: 'مشتريات مدفوعة ستُسلَّم دون أن تتمكن من متابعتها: {{number}}.',
-    en: 'Paid purchases, which will be delivered but that you cannot follow: {{number}}.',
-  },
-  salesToRefund: {
-    fr: 'Ventes non expédiées, qui seront annulées et remboursées : {{number}}. Un virement reçu reste à rendre par vous.',
-    ar: 'مبيعات لم تُرسل ستُلغى وتُعاد مبالغها: {{number}}. ما وصلك بتحويل يبقى عليك إعادته.',
-    en: 'Unshipped sales, which will be cancelled and refunded: {{number}}. A transfer you received is still yours to give back.',
-  },
-  openProjects: {
-    fr: 'Projets sans commande, qui seront retirés : {{number}}.',
-    ar: 'مشاريع بلا طلب ستُسحب: {{number}}.',
-    en: 'Projects with no order, which will be withdrawn: {{number}}.',
-  },
-  owed: {
-    fr: 'On vous doit {{amount, money}}. Ils vous seront versés quand même.',
-    ar: 'لك مستحقات بمبلغ {{amount, money}}، وستُحوَّل إليك رغم الحذف.',
-    en: 'You are owed {{amount, money}}. It will still be sent to you.',
-  },
   kept: { fr: 'Ce qui est gardé', ar: 'ما يُحفظ', en: 'What is kept' },
   keptMessage: {
     fr: 'Pour la comptabilité, vos commandes, avec leur adresse, leur projet, leurs paiements et leur certificat, sont gardées {{years}} ans. Un RIB et un contact restent tant qu’une somme est due.',
@@ -66,4 +41,9 @@ export const privacy = {
   },
   deleteForGood: { fr: 'Supprimer définitivement', ar: 'الحذف نهائيا', en: 'Delete for good' },
   deleted: { fr: 'Votre compte est supprimé', ar: 'تم حذف حسابك', en: 'Your account is deleted' },
+  ibanInCase: {
+    fr: 'Facultatif. Il servira si un achat payé par virement doit vous être remboursé.',
+    ar: 'اختياري. يُستعمل إن وجب أن يُعاد إليك مبلغ دفعته بتحويل.',
+    en: 'Optional. It is used if a purchase you paid by transfer has to be refunded.',
+  },
 } as const satisfies Texts;

@@ -3,6 +3,7 @@ import {
   recordKeepingYears,
   type OpenMatters,
 } from '@yedina/contract/deletion';
+import { mattersToTell } from '@yedina/contract/deletion-texts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -34,6 +35,7 @@ const deletionFormSchema = z.object({ iban: optionalIbanSchema });
 function Deletion({ matters }: { matters: OpenMatters }): ReactNode {
   const { t } = useTranslation();
   const form = useCheckedForm(deletionFormSchema, { iban: '' });
+  const isOwedRefund = matters.refundsNeedingIban > 0;
   const deleting = useDeleteAccount();
   const [request, setRequest] = useState<z.output<typeof deletionFormSchema> | null>(null);
 
@@ -41,13 +43,13 @@ function Deletion({ matters }: { matters: OpenMatters }): ReactNode {
     <>
       <Body>
         <Consequences matters={matters} />
-        {matters.refundsNeedingIban > 0 && (
-          <Card title={t('refunds.status_due')}>
+        {(isOwedRefund || matters.transfersUnderWay > 0) && (
+          <Card>
             <TextField
               control={form.control}
               name="iban"
               label={t('money.ribOrIban')}
-              help={t('privacy.ibanWhy')}
+              help={t(isOwedRefund ? 'privacy.ibanWhy' : 'privacy.ibanInCase')}
               autoCapitalize="characters"
               isCode
             />
@@ -73,30 +75,18 @@ function Deletion({ matters }: { matters: OpenMatters }): ReactNode {
           onConfirm={() => deleting.mutateAsync(request.iban)}
           onClose={() => setRequest(null)}
         >
-          {matters.refundsNeedingIban > 0 && !request.iban && (
-            <Notice tone="warning">{t('privacy.ibanWhy')}</Notice>
-          )}
+          {isOwedRefund && !request.iban && <Notice tone="warning">{t('privacy.ibanWhy')}</Notice>}
         </ConfirmDialog>
       )}
     </>
   );
 }
 
-const countedMatters = [
-  'unpaidOrders',
-  'purchasesUnderWay',
-  'salesToRefund',
-  'openProjects',
-] as const;
-
 function Consequences({ matters }: { matters: OpenMatters }): ReactNode {
   const { t } = useTranslation();
-  const open = [
-    ...countedMatters
-      .filter((name) => matters[name] > 0)
-      .map((name) => t(`privacy.${name}`, { number: matters[name] })),
-    ...(matters.owedMillimes > 0 ? [t('privacy.owed', { amount: matters.owedMillimes })] : []),
-  ];
+  const open = mattersToTell(matters).map((matter) =>
+    t(`openMatters.${matter}`, { number: matters[matter] }),
+  );
   const kept = t('privacy.keptMessage', { years: recordKeepingYears });
 
   return (

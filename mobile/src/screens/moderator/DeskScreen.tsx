@@ -19,6 +19,7 @@ const icons: Record<Queue, IconName> = {
   shops: 'home',
   'shop-changes': 'edit-2',
   problems: 'flag',
+  'unanswered-orders': 'clock',
   transfers: 'repeat',
   payouts: 'credit-card',
   refunds: 'corner-up-left',

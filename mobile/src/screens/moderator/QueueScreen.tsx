@@ -22,6 +22,7 @@ const cards: { [Name in Queue]: (item: QueueItems[Name]) => ReactElement } = {
   'shop-changes': (shop) => <ShopCase key={shop.id} shop={shop} />,
   'suspended-shops': (shop) => <ShopCase key={shop.id} shop={shop} />,
   problems: (order) => <OrderCard order={order} />,
+  'unanswered-orders': (order) => <OrderCard order={order} />,
   transfers: (order) => <OrderCard order={order} />,
   payouts: (payout) => <PayoutCard key={payout.id} payout={payout} />,
   refunds: (refund) => <RefundCard key={refund.id} refund={refund} linksToOrder />,
