@@ -8,7 +8,7 @@ const server = await startTestServer();
 const user = await signUp(server, 'shopper');
 
 test.each([
-  ['ar-TN,fr;q=0.8', 'سجّل الدخول للمواصلة.'],
+  ['ar-TN,fr;q=0.8', 'يرجى تسجيل الدخول للمواصلة.'],
   ['en-GB', 'Sign in to continue.'],
   ['de', 'Connectez-vous pour continuer.'],
 ])('Accept-Language %s gets "%s"', async (languages, message) => {

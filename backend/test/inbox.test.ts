@@ -23,8 +23,8 @@ describe('the inbox', () => {
   });
 
   test.each([
-    ['fr', 'payée : 52,000\u00A0DT'],
-    ['ar', 'تم دفع الطلب'],
+    ['fr', 'payée\u00A0: 52,000\u00A0DT'],
+    ['ar', 'تم دفع ثمن الطلب'],
     ['en', 'is paid: 52.000\u00A0TND'],
   ])('is worded in %s for whoever reads in it', async (locale, words) => {
     const { seller } = await saleAt(server, 'paid');
@@ -79,7 +79,7 @@ describe('push', () => {
   test('carries one copy of each new item, in the account’s language', async () => {
     const sale = await listeningBuyer();
     expect(await pushedAfterAcceptance(sale)).toEqual([
-      `Order \u2066${sale.order.reference}\u2069 is accepted and being prepared.`,
+      `Order \u2066${sale.order.reference}\u2069 was accepted and is being prepared.`,
     ]);
   });
 

@@ -71,7 +71,7 @@ test.each(['/privacy', '/terms', '/delete-account'])(
   async (path) => {
     const { text } = await guest(server).get(path);
     expect(text).toContain(
-      'run by Fils &amp; Cie. With any question, write to privacy@example.com.',
+      'run by Fils &amp; Cie. If you have a question, write to privacy@example.com.',
     );
   },
 );

@@ -12,7 +12,7 @@ export const certificateTexts = {
   pieces: { fr: 'Pièces', ar: 'عدد القطع', en: 'Pieces' },
   disclaimer: {
     fr: 'Ce certificat atteste un achat. Ce n’est pas une facture, et il n’a aucun effet juridique ou fiscal.',
-    ar: 'تثبت هذه الشهادة عملية شراء. ليست فاتورة، وليس لها أي أثر قانوني أو جبائي.',
-    en: 'This certificate attests a purchase. It is not an invoice, and it has no legal or tax effect.',
+    ar: 'تثبت هذه الشهادة عملية شراء. ليست فاتورة، وليس لها أي مفعول قانوني أو جبائي.',
+    en: 'This certificate confirms a purchase. It is not an invoice, and it has no legal or tax effect.',
   },
 } as const satisfies Texts;

@@ -10,13 +10,13 @@ export const openMatterTexts = {
   },
   purchasesUnderWay: {
     fr: 'Achats payés, qui seront livrés sans que vous puissiez les suivre : {{number}}.',
-    ar: 'مشتريات مدفوعة ستُسلَّم دون أن تتمكن من متابعتها: {{number}}.',
-    en: 'Paid purchases, which will be delivered but that you cannot follow: {{number}}.',
+    ar: 'مشتريات مدفوعة ستُسلَّم ولن يمكنك تتبّعها: {{number}}.',
+    en: 'Paid purchases, which will be delivered but which you can no longer track: {{number}}.',
   },
   salesToRefund: {
-    fr: 'Ventes non expédiées, qui seront annulées et remboursées : {{number}}. Un virement reçu reste à rendre par vous.',
-    ar: 'مبيعات لم تُرسل ستُلغى وتُعاد مبالغها: {{number}}. ما وصلك بتحويل يبقى عليك إعادته.',
-    en: 'Unshipped sales, which will be cancelled and refunded: {{number}}. A transfer you received is still yours to give back.',
+    fr: 'Ventes non expédiées, qui seront annulées et remboursées : {{number}}. Si vous avez reçu un virement, c’est à vous de le rembourser.',
+    ar: 'مبيعات لم تُرسل، وسيتم إلغاؤها وإرجاع مبالغها: {{number}}. إن وصلك مبلغ بتحويل فعليك إرجاعه.',
+    en: 'Unshipped sales, which will be cancelled and refunded: {{number}}. If you received a transfer, you must refund it yourself.',
   },
   openProjects: {
     fr: 'Projets sans commande, qui seront retirés : {{number}}.',
@@ -24,8 +24,8 @@ export const openMatterTexts = {
     en: 'Projects with no order, which will be withdrawn: {{number}}.',
   },
   owedMillimes: {
-    fr: 'On vous doit {{number, money}}. Ils vous seront versés quand même.',
-    ar: 'لك مستحقات بمبلغ {{number, money}}، وستُحوَّل إليك رغم الحذف.',
+    fr: 'On vous doit {{number, money}}. Cette somme vous sera quand même versée.',
+    ar: 'لك مبلغ {{number, money}}، وسيُصرف لك رغم حذف الحساب.',
     en: 'You are owed {{number, money}}. It will still be sent to you.',
   },
 } as const satisfies Texts;

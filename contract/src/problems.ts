@@ -5,7 +5,7 @@ import type { Text } from './texts';
 
 /** What can be wrong with one field. The phone's forms and the server say it in the same words. */
 const problemTexts = {
-  required: { fr: 'Ce champ est obligatoire.', ar: 'هذا الحقل إجباري.', en: 'This is required.' },
+  required: { fr: 'Ce champ est obligatoire.', ar: 'هذه الخانة إجبارية.', en: 'This is required.' },
   invalid: {
     fr: 'Cette valeur n’est pas valide.',
     ar: 'هذه القيمة غير صالحة.',
@@ -13,7 +13,7 @@ const problemTexts = {
   },
   notAChoice: {
     fr: 'Choisissez une des options.',
-    ar: 'اختر أحد الخيارات.',
+    ar: 'يرجى تحديد أحد الخيارات.',
     en: 'Choose one of the options.',
   },
   tooShort: {
@@ -22,7 +22,7 @@ const problemTexts = {
     en: 'At least {{limit}} characters.',
   },
   tooLong: {
-    fr: 'Au plus {{limit}} caractères.',
+    fr: '{{limit}} caractères au maximum.',
     ar: 'أقصى عدد للأحرف هو {{limit}}.',
     en: 'At most {{limit}} characters.',
   },
@@ -38,17 +38,17 @@ const problemTexts = {
   },
   unprintable: {
     fr: 'Ce texte contient un caractère illisible. Retapez-le.',
-    ar: 'في هذا النص رمز غير مقروء. أعد كتابته.',
-    en: 'This text holds an unreadable character. Type it again.',
+    ar: 'في هذا النص حرف غير مقروء. يرجى إعادة كتابته.',
+    en: 'This text contains an unreadable character. Type it again.',
   },
   notWhole: {
     fr: 'Entrez un nombre entier, par exemple 3.',
-    ar: 'أدخل عددا صحيحا، مثل 3.',
+    ar: 'يرجى إدخال عدد دون فاصلة، مثل 3.',
     en: 'Enter a whole number, such as 3.',
   },
   amountUnreadable: {
     fr: 'Entrez un montant en dinars, par exemple 45,500.',
-    ar: 'أدخل مبلغا بالدينار، مثل 45,500.',
+    ar: 'يرجى إدخال مبلغ بالدينار، مثل 45,500.',
     en: 'Enter an amount in dinars, such as 45.500.',
   },
   amountNegative: {
@@ -57,38 +57,38 @@ const problemTexts = {
     en: 'An amount cannot be negative.',
   },
   amountTooPrecise: {
-    fr: 'Au plus 3 chiffres après la virgule.',
+    fr: 'Pas plus de 3 chiffres après la virgule.',
     ar: 'ثلاثة أرقام على الأكثر بعد الفاصلة.',
     en: 'At most 3 digits after the decimal point.',
   },
   ibanShape: {
     fr: 'Entrez un RIB de 20 chiffres, ou un IBAN qui commence par TN59.',
-    ar: 'أدخل معرّفا بنكيا من 20 رقما، أو رقم IBAN يبدأ بـ TN59.',
+    ar: 'يرجى إدخال رقم حساب (RIB) من 20 رقما، أو رقم IBAN أوله TN59.',
     en: 'Enter a 20-digit RIB, or an IBAN that starts with TN59.',
   },
   ibanMistyped: {
     fr: 'Un chiffre est faux. Comparez avec votre relevé bancaire.',
-    ar: 'أحد الأرقام خاطئ. قارنه بكشف حسابك.',
+    ar: 'أحد الأرقام خاطئ. يرجى التثبّت في كشف حسابك.',
     en: 'A digit is wrong. Compare it with your bank statement.',
   },
   phone: {
     fr: 'Entrez un numéro tunisien à 8 chiffres.',
-    ar: 'أدخل رقما تونسيا من 8 أرقام.',
-    en: 'Enter a Tunisian number of 8 digits.',
+    ar: 'يرجى إدخال رقم هاتف تونسي من 8 أرقام.',
+    en: 'Enter an 8-digit Tunisian number.',
   },
   postalCode: {
     fr: 'Un code postal a 4 chiffres.',
-    ar: 'الترقيم البريدي من 4 أرقام.',
+    ar: 'يتكوّن الترقيم البريدي من 4 أرقام.',
     en: 'A postal code has 4 digits.',
   },
   outsideTunisia: {
     fr: 'Ce lieu est hors de Tunisie.',
-    ar: 'هذا المكان خارج تونس.',
+    ar: 'هذا المكان خارج البلاد التونسية.',
     en: 'This place is outside Tunisia.',
   },
   photoNeeded: {
     fr: 'Ajoutez au moins une photo.',
-    ar: 'أضف صورة واحدة على الأقل.',
+    ar: 'يجب إضافة صورة واحدة على الأقل.',
     en: 'Add at least one photo.',
   },
 } satisfies Record<string, Text>;

@@ -54,7 +54,7 @@ describe('a phone number', () => {
   );
 
   test.each(['2012345', '+33 6 12 34 56 78', 'none'])('%s is refused', (typed) => {
-    expect(complaintAbout(phoneSchema, typed)).toBe('Enter a Tunisian number of 8 digits.');
+    expect(complaintAbout(phoneSchema, typed)).toBe('Enter an 8-digit Tunisian number.');
   });
 });
 

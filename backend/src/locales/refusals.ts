@@ -8,24 +8,24 @@ export const refusalTexts = {
     en: 'Some details need correcting.',
   },
   unreadable_request: {
-    fr: 'La demande est illisible.',
-    ar: 'تعذّرت قراءة الطلب.',
+    fr: 'Les informations envoyées sont illisibles.',
+    ar: 'تعذّرت قراءة المعلومات المرسلة.',
     en: 'The request could not be read.',
   },
   request_too_large: {
-    fr: 'La demande dépasse {{kilobytes}} ko.',
-    ar: 'حجم الطلب يتجاوز {{kilobytes}} كيلوبايت.',
+    fr: 'Les informations envoyées dépassent {{kilobytes}} ko.',
+    ar: 'حجم المعلومات المرسلة يتجاوز {{kilobytes}} كيلوبايت.',
     en: 'The request is larger than {{kilobytes}} kB.',
   },
   too_many_requests: {
-    fr: 'Trop de demandes. Réessayez dans une minute.',
-    ar: 'محاولات كثيرة. أعد المحاولة بعد دقيقة.',
+    fr: 'Trop de tentatives. Réessayez dans une minute.',
+    ar: 'محاولات كثيرة. يرجى إعادة المحاولة بعد دقيقة.',
     en: 'Too many requests. Try again in a minute.',
   },
   not_found: {
-    fr: 'Cet élément n’existe pas, ou plus.',
+    fr: 'Cet élément n’existe pas ou n’existe plus.',
     ar: 'هذا العنصر غير موجود.',
-    en: 'This does not exist, or no longer does.',
+    en: 'This does not exist, or has been removed.',
   },
   not_allowed: {
     fr: 'Votre compte ne permet pas cette action.',
@@ -33,35 +33,35 @@ export const refusalTexts = {
     en: 'Your account cannot do this.',
   },
   server_fault: {
-    fr: 'Un problème est survenu chez nous. Réessayez.',
-    ar: 'حدث خلل من جهتنا. أعد المحاولة.',
+    fr: 'Un problème est survenu de notre côté. Réessayez.',
+    ar: 'حدث خلل من جهتنا. يرجى إعادة المحاولة.',
     en: 'Something went wrong on our side. Try again.',
   },
 
   sign_in_needed: {
     fr: 'Connectez-vous pour continuer.',
-    ar: 'سجّل الدخول للمواصلة.',
+    ar: 'يرجى تسجيل الدخول للمواصلة.',
     en: 'Sign in to continue.',
   },
   sign_in_failed: {
     fr: 'La connexion n’a pas abouti. Réessayez.',
-    ar: 'لم ينجح تسجيل الدخول. أعد المحاولة.',
+    ar: 'لم ينجح تسجيل الدخول. يرجى إعادة المحاولة.',
     en: 'Signing in did not work. Try again.',
   },
   provider_unavailable: {
     fr: 'Ce mode de connexion n’est pas disponible. Essayez l’autre.',
-    ar: 'طريقة الدخول هذه غير متاحة. جرّب الطريقة الأخرى.',
+    ar: 'طريقة الدخول هذه غير متاحة. يرجى تجربة الطريقة الأخرى.',
     en: 'This way of signing in is not available. Try the other one.',
   },
   role_locked: {
-    fr: 'Le type de ce compte ne peut plus changer.',
+    fr: 'Vous ne pouvez plus changer de type de compte.',
     ar: 'لم يعد ممكنا تغيير نوع هذا الحساب.',
-    en: 'The type of this account can no longer change.',
+    en: 'You can no longer change your account type.',
   },
 
   photo_missing: {
-    fr: 'Envoyez une seule photo, dans le champ « photo ».',
-    ar: 'أرسل صورة واحدة في الحقل «photo».',
+    fr: 'Envoyez une seule photo, dans le champ « photo ».',
+    ar: 'يجب إرسال صورة واحدة في الخانة «photo».',
     en: 'Send one photo, in the field “photo”.',
   },
   photo_unreadable: {
@@ -76,23 +76,23 @@ export const refusalTexts = {
   },
   photo_unknown: {
     fr: 'Une des photos est introuvable. Ajoutez-la de nouveau.',
-    ar: 'إحدى الصور غير موجودة. أضفها من جديد.',
+    ar: 'إحدى الصور غير موجودة. يرجى إضافتها من جديد.',
     en: 'One of the photos cannot be found. Add it again.',
   },
 
   shop_exists: {
     fr: 'Vous avez déjà une boutique.',
-    ar: 'لديك متجر بالفعل.',
+    ar: 'سبق لك فتح متجر.',
     en: 'You already have a shop.',
   },
   shop_needed: {
     fr: 'Ouvrez d’abord votre boutique.',
-    ar: 'افتح متجرك أولا.',
+    ar: 'يجب فتح متجرك أولا.',
     en: 'Open your shop first.',
   },
   shop_not_verified: {
     fr: 'Un modérateur doit d’abord vérifier que votre boutique appartient à une association. En attendant, vous pouvez préparer des brouillons.',
-    ar: 'يجب أن يتحقق مشرف أولا من انتماء متجرك إلى جمعية. في الأثناء يمكنك إعداد مسودات.',
+    ar: 'يجب أولا توثيق متجرك: يتثبّت المشرف من انتمائه إلى جمعية. في الأثناء، يمكنك تحضير مسودات.',
     en: 'A moderator must first verify that your shop belongs to an association. Meanwhile you can prepare drafts.',
   },
   shop_closed: {
@@ -111,18 +111,18 @@ export const refusalTexts = {
     en: 'This shop’s status does not allow this.',
   },
   shop_edited: {
-    fr: 'La boutique vient de modifier sa demande. Relisez-la.',
-    ar: 'عدّل المتجر طلبه منذ قليل. أعد قراءته.',
-    en: 'The shop has just edited its request. Read it again.',
+    fr: 'La boutique vient de modifier ses informations. Relisez-les.',
+    ar: 'عدّل المتجر معلوماته منذ قليل. يرجى قراءتها من جديد.',
+    en: 'The shop has just changed its details. Read them again.',
   },
   product_hidden_by_moderator: {
     fr: 'Un modérateur a masqué ce produit. Seul un modérateur peut le rétablir.',
-    ar: 'أخفى مشرف هذا المنتج، ولا يعيده إلا مشرف.',
+    ar: 'أخفى المشرف هذا المنتج، ولا يلغي الإخفاء إلا مشرف.',
     en: 'A moderator hid this product. Only a moderator can restore it.',
   },
   already_decided: {
     fr: 'Cela a déjà été traité.',
-    ar: 'تمت معالجة هذا من قبل.',
+    ar: 'سبق اتخاذ قرار في هذا الشأن.',
     en: 'This has already been dealt with.',
   },
 
@@ -147,17 +147,17 @@ export const refusalTexts = {
     en: 'An item is no longer for sale.',
   },
   line_sold_out: {
-    fr: '{{title}} : épuisé.',
+    fr: '{{title}} : épuisé.',
     ar: '{{title}}: نفدت الكمية.',
     en: '{{title}}: sold out.',
   },
   line_short: {
-    fr: '{{title}} : il n’en reste que {{stock}}.',
-    ar: '{{title}}: الكمية المتبقية {{stock}} فقط.',
+    fr: '{{title}} : il n’en reste que {{stock}}.',
+    ar: '{{title}}: الكمية المتوفرة {{stock}} فقط.',
     en: '{{title}}: only {{stock}} left.',
   },
   line_price: {
-    fr: '{{title}} : {{price, money}}, livraison {{shipping, money}}.',
+    fr: '{{title}} : {{price, money}}, livraison {{shipping, money}}.',
     ar: '{{title}}: {{price, money}}، والتوصيل {{shipping, money}}.',
     en: '{{title}}: {{price, money}}, shipping {{shipping, money}}.',
   },
@@ -168,18 +168,18 @@ export const refusalTexts = {
   },
   company_name_needed: {
     fr: 'Indiquez le nom de votre entreprise avant votre première commande.',
-    ar: 'أدخل اسم مؤسستك قبل طلبك الأول.',
-    en: 'Give your company’s name before your first order.',
+    ar: 'يرجى إدخال اسم مؤسستك قبل طلبك الأول.',
+    en: 'Enter your business name before your first order.',
   },
   online_payment_off: {
-    fr: 'Le paiement en ligne n’est pas encore ouvert. Le virement bancaire reste possible.',
-    ar: 'الدفع الإلكتروني غير مفعّل بعد. التحويل البنكي متاح.',
-    en: 'Online payment is not open yet. Bank transfer is available.',
+    fr: 'Le paiement en ligne n’est pas encore disponible. Le virement bancaire reste possible.',
+    ar: 'الدفع الإلكتروني غير متاح بعد. يمكن الدفع بتحويل بنكي.',
+    en: 'Online payment is not available yet. Bank transfer still works.',
   },
   gateway_unreachable: {
     fr: 'Le service de paiement ne répond pas. Réessayez dans un instant.',
-    ar: 'خدمة الدفع لا تستجيب. أعد المحاولة بعد قليل.',
-    en: 'The payment service is not answering. Try again in a moment.',
+    ar: 'خدمة الدفع لا تستجيب. يرجى إعادة المحاولة بعد قليل.',
+    en: 'The payment service is not responding. Try again in a moment.',
   },
 
   wrong_status: {
@@ -189,7 +189,7 @@ export const refusalTexts = {
   },
   explanation_needed: {
     fr: 'Écrivez quelques mots d’explication.',
-    ar: 'اكتب توضيحا قصيرا.',
+    ar: 'يرجى كتابة توضيح قصير.',
     en: 'Write a few words to explain.',
   },
   already_sent: {
@@ -198,24 +198,24 @@ export const refusalTexts = {
     en: 'This money has already been sent.',
   },
   refund_is_automatic: {
-    fr: 'Ce remboursement part automatiquement sur la carte.',
-    ar: 'يُعاد هذا المبلغ إلى البطاقة تلقائيا.',
-    en: 'This refund goes back to the card by itself.',
+    fr: 'Ce remboursement se fait automatiquement sur la carte.',
+    ar: 'يتم إرجاع هذا المبلغ إلى البطاقة تلقائيا.',
+    en: 'This refund goes back to the card automatically.',
   },
   refund_needs_iban: {
-    fr: 'L’acheteur n’a pas encore donné son compte bancaire.',
-    ar: 'لم يقدّم المشتري حسابه البنكي بعد.',
-    en: 'The buyer has not given a bank account yet.',
+    fr: 'L’acheteur n’a pas encore indiqué son RIB.',
+    ar: 'لم يقدّم المشتري رقم حسابه البنكي بعد.',
+    en: 'The buyer has not added their bank details yet.',
   },
 
   expired: {
     fr: 'Ce code a expiré. Demandez-en un nouveau au vendeur.',
-    ar: 'انتهت صلاحية هذا الرمز. اطلب من البائع رمزا جديدا.',
+    ar: 'انتهت صلاحية هذا الرمز. يرجى طلب رمز جديد من البائع.',
     en: 'This code has expired. Ask the seller for a new one.',
   },
   already_paid: {
     fr: 'Ce code est déjà payé.',
-    ar: 'هذا الرمز مدفوع من قبل.',
+    ar: 'سبق الدفع بهذا الرمز.',
     en: 'This code is already paid.',
   },
   deadline_passed: {
@@ -225,8 +225,8 @@ export const refusalTexts = {
   },
   too_many_notes: {
     fr: 'Vous avez atteint la limite de {{most}} messages.',
-    ar: 'بلغت الحد الأقصى وهو {{most}} رسالة.',
-    en: 'You have reached the limit of {{most}} notes.',
+    ar: 'تم بلوغ أقصى عدد للرسائل، وهو {{most}}.',
+    en: 'You have reached the limit of {{most}} messages.',
   },
   reader_gone: {
     fr: 'Cette personne a supprimé son compte.',
@@ -245,9 +245,9 @@ export const refusalTexts = {
     en: 'This product is not in this order.',
   },
   review_exists: {
-    fr: 'Vous avez déjà donné votre avis sur cet article.',
-    ar: 'سبق أن قيّمت هذا المنتج.',
-    en: 'You have already reviewed this item.',
+    fr: 'Vous avez déjà donné votre avis sur ce produit.',
+    ar: 'سبق لك تقييم هذا المنتج.',
+    en: 'You have already reviewed this product.',
   },
   review_locked: {
     fr: 'Cet avis ne peut plus être modifié.',

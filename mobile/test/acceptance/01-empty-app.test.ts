@@ -19,7 +19,7 @@ test('Empty app: a new artisan’s first product reaches shoppers', async () => 
   await launch(server, artisanPhone);
   await prepareProduct('Bol en céramique', '45,5');
   await tap('Publish');
-  await expectText('Your product is on sale');
+  await expectText('Your product is now for sale');
 
   await launch(server);
   await tap('Look around first');

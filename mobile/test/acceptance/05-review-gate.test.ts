@@ -10,7 +10,7 @@ describe('Review gate', () => {
   test('Review is hidden on a shipped order', async () => {
     await launchAs((await saleAt(server, 'shipped')).buyer);
     await openOrder();
-    await expectText('Parcel sent');
+    await expectText('Parcel shipped');
     expect(queryControl(/^Leave review/)).toBeNull();
   });
 

@@ -10,7 +10,7 @@ const server = startServer();
 
 async function sendProject() {
   await tap('Projects', 'New project', /^Atelier Nour/);
-  await fill({ 'Company name': 'Fils & Cie' });
+  await fill({ 'Business name': 'Fils & Cie' });
   await tap('Continue');
   await fill({ 'Project title': 'Coffrets', Quantity: '50', Budget: '950' });
   await pick('Type of project', 'gift_set');
@@ -21,8 +21,8 @@ async function sendProject() {
 }
 
 async function quote() {
-  await tap('Open projects, 1', /^Coffrets/, 'Make a quote');
-  await fill({ 'Total price, delivery included': '900' });
+  await tap('Open projects, 1', /^Coffrets/, 'Give a quote');
+  await fill({ 'Total price': '900' });
   await tap('Send the quote');
   await expectText('Quote of 900.000 TND');
 }

@@ -51,7 +51,7 @@ describe('signing in', () => {
   test('and saying no to the provider comes back to Welcome with a word', async () => {
     await launch(server, phoneOf('refuse'));
     await tap('Continue with Google');
-    await expectText(/^Signing in was not finished/);
+    await expectText(/^You did not finish signing in/);
   });
 
   test('marks the provider for next time', async () => {

@@ -63,7 +63,7 @@ describe('checkout', () => {
     await reachCheckout();
     await fill({ Phone: '2012' });
     await tap('Pay 52 dinars');
-    await expectText('Enter a Tunisian number of 8 digits.');
+    await expectText('Enter an 8-digit Tunisian number.');
   });
 
   test('shows the server’s message when the price has changed, then offers the new total', async () => {

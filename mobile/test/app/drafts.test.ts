@@ -52,7 +52,7 @@ describe('offline', () => {
 
   test('publishing is disabled, and says why', async () => {
     expect(await findControl('Publish')).toBeDisabled();
-    await expectText('This needs a connection.');
+    await expectText('You need an internet connection.');
   });
 
   test('a saved draft goes up by itself on reconnecting, and is not published', async () => {
@@ -115,6 +115,6 @@ test('publishing again after a lost answer keeps both the new words and a sale m
   await fill({ Title: 'Grand bol bleu' });
   await tap('Publish');
 
-  await expectText('Your product is on sale');
+  await expectText('Your product is now for sale');
   expect(await onServer()).toMatchObject([{ title: 'Grand bol bleu', stock: 0 }]);
 });

@@ -87,7 +87,7 @@ describe('a product’s page', () => {
   test('offers a retry when the answer takes too long', async () => {
     line.fault = () => 'timeout';
     await tap(/^Grand plat/);
-    await expectText('The answer is taking too long. Try again.');
+    await expectText('This is taking too long. Try again.');
     line.reset();
     await tap('Try again');
     await expectText('Peint à la main');

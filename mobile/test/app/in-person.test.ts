@@ -107,7 +107,7 @@ describe('the scanner', () => {
   test('is off without a network, and says why', async () => {
     await setAirplaneMode(phone, true);
     await tap('Scan');
-    await expectText('Paying by QR needs a connection.');
+    await expectText('You need an internet connection to pay by QR code.');
   });
 });
 

@@ -21,7 +21,7 @@ describe('a moderator', () => {
     await openDesk();
     await tap('Bank and association changes, 1');
     await expectText('New IBAN requested: TN59 1700 0000 0000 0000 0233');
-    await tap(/^Refuse/);
+    await tap(/^Reject/);
     await explain('Not the association’s account');
     await expectText('All caught up');
   });
@@ -81,6 +81,6 @@ describe('a moderator', () => {
     await openDesk();
     await tap('Home', /^Fouta/, /^Dar Zina/, /^Suspend the shop/);
     await explain('Many complaints');
-    expect(await findControl(/^Reinstate the shop/)).toBeOnTheScreen();
+    expect(await findControl(/^Reopen the shop/)).toBeOnTheScreen();
   });
 });

@@ -48,7 +48,7 @@ describe('a seller', () => {
 describe('a buyer', () => {
   test('follows the parcel on the carrier’s site', async () => {
     const phone = await openAs((await saleAt(server, 'shipped')).buyer);
-    await tap('Track with the carrier');
+    await tap('Track the parcel');
     expect(phone.links.openOutside).toHaveBeenCalledWith(
       expect.stringContaining('ItemId=EE123456785TN'),
     );
@@ -75,13 +75,13 @@ test('a rejected transfer is refunded: the buyer gives an account and the seller
   await expectText('Refund due');
 
   await openAs(buyer);
-  await tap('Give the bank account');
+  await tap('Add bank details');
   await fill({ 'RIB or IBAN': '17000000000000000233' });
   await tap('Save');
   await expectText('Saved');
 
   await launchAs(seller);
-  await tap('Refunds to make, 1', /^Mark as sent/);
+  await tap('Refunds to send, 1', /^Mark as sent/);
   await fill({ 'Bank reference': 'VIR-77' });
   await tap('Confirm');
   await expectText('Refunded');
@@ -92,20 +92,20 @@ test('a ready phrase is read by each side in its own language', async () => {
   const { buyer, seller } = await saleAt(server, 'paid');
   await openAs(seller);
   await tap('Write to the buyer', 'Please write; no calls.', 'Send');
-  await expectText('Note sent');
+  await expectText('Message sent');
 
   const frenchPhone = createPhone();
   frenchPhone.display.languages = ['fr'];
   await launchAs(buyer, frenchPhone);
   await tap('Commandes', /^Tapis margoum/);
-  await expectText('Écrivez-moi, pas d’appel.');
+  await expectText('Merci de m’écrire au lieu d’appeler.');
 });
 
 describe('the inbox', () => {
   test('counts what is unread, and opens an item’s order', async () => {
     await launchAs((await saleAt(server, 'shipped')).buyer);
     await tap('Inbox, 3 unread', /^New, Order .* is on its way/);
-    await expectText('Parcel sent');
+    await expectText('Parcel shipped');
     await tap('Back', 'Back');
     expect(await findControl('Inbox, 2 unread')).toBeOnTheScreen();
   });

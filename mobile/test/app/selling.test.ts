@@ -111,7 +111,7 @@ describe('the product form', () => {
 
   test('takes a product off sale', async () => {
     const product = await addProduct(seller);
-    await tap('Products', /^Tapis margoum/, 'Take off sale');
+    await tap('Products', /^Tapis margoum/, 'Remove from sale');
     await waitFor(async () =>
       expect(await readProduct(seller, product)).toMatchObject({ status: 'hidden' }),
     );

@@ -85,7 +85,7 @@ describe('dictation', () => {
   });
 
   test.each([
-    ['denied', /may not use the microphone/],
+    ['denied', /has no access to the microphone/],
     ['language', /cannot take dictation in this language/],
   ])('explains the problem "%s" and loses no text', async (problem, explanation) => {
     await fill({ Search: 'tapis' });

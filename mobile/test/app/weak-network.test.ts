@@ -33,7 +33,7 @@ test('a server that cannot be reached counts as offline, and signs nobody out', 
 test('a screen that waits for the server fills by itself when it is back', async () => {
   line.fault = () => 'before';
   await tap('Orders');
-  await expectText('Waiting for the network');
+  await expectText('Waiting for a connection');
   line.reset();
   await expectText(`Order ${order.reference}`);
   await expectNoText('You are offline');

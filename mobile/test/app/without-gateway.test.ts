@@ -12,7 +12,7 @@ describe('on a server with no payment gateway', () => {
     await addProduct(await verifiedSeller(server));
     await launchAs(await signUp(server, 'shopper'));
     await reachCheckout();
-    await expectText('Online payment is not open yet.');
+    await expectText('Online payment is not available yet.');
     await tap('Order for 52 dinars');
     await expectText('Beneficiary');
   });
@@ -20,6 +20,6 @@ describe('on a server with no payment gateway', () => {
   test('the QR tab explains why it is unavailable', async () => {
     await launchAs(await verifiedSeller(server));
     await tap('QR');
-    await expectText(/^It needs online payment/);
+    await expectText(/^Yedina has to turn on online payment/);
   });
 });

@@ -3,8 +3,8 @@ import type { Texts } from '@yedina/contract/texts';
 export const certificates = {
   emptyTitle: { fr: 'Pas encore de certificat', ar: 'لا شهادات بعد', en: 'No certificates yet' },
   emptyMessage: {
-    fr: 'Chaque achat payé vous donne un certificat d’impact, en PDF.',
-    ar: 'كل شراء مدفوع يمنحك شهادة أثر بصيغة PDF.',
+    fr: 'Pour chaque achat payé, vous recevez un certificat d’impact en PDF.',
+    ar: 'لك شهادة أثر بصيغة PDF عن كل عملية شراء مدفوعة.',
     en: 'Each paid purchase earns you an impact certificate, as a PDF.',
   },
   yearTitle: {
@@ -25,13 +25,13 @@ export const certificates = {
     en: { one: '{{count}} workshop', other: '{{count}} workshops' },
   },
   valid: { fr: 'Valide', ar: 'سارية', en: 'Valid' },
-  void: { fr: 'Nul', ar: 'لاغية', en: 'Void' },
+  void: { fr: 'Non valide', ar: 'لاغية', en: 'Void' },
   download: { fr: 'Télécharger', ar: 'تنزيل', en: 'Download' },
   share: { fr: 'Partager', ar: 'مشاركة', en: 'Share' },
 
   attests: { fr: 'Yedina atteste que', ar: 'تشهد منصة يدينا أن', en: 'Yedina attests that' },
   boughtFrom: {
-    fr: 'a acheté des pièces faites main à',
+    fr: 'a acheté des pièces faites main auprès de',
     ar: 'اقتنت منتجات مصنوعة يدويا من',
     en: 'bought handmade goods from',
   },
@@ -44,11 +44,11 @@ export const certificates = {
   shippingIncluded: { fr: 'Dont livraison', ar: 'منها معلوم التوصيل', en: 'Of which shipping' },
   scanToVerify: {
     fr: 'Scannez ce code pour vérifier que ce certificat est toujours valide.',
-    ar: 'امسح هذا الرمز للتحقق من أن هذه الشهادة ما زالت سارية.',
-    en: 'Scan this code to check that this certificate still stands.',
+    ar: 'يمكن مسح هذا الرمز للتثبّت من أن الشهادة ما زالت سارية.',
+    en: 'Scan this code to check that this certificate is still valid.',
   },
   voidNotice: {
-    fr: 'Certificat nul : la commande a été refusée ou annulée',
+    fr: 'Certificat non valide : la commande a été refusée ou annulée',
     ar: 'شهادة لاغية: رُفض الطلب أو أُلغي',
     en: 'Void: the order was rejected or cancelled',
   },

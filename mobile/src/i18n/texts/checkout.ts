@@ -3,7 +3,7 @@ import type { Texts } from '@yedina/contract/texts';
 export const checkout = {
   title: { fr: 'Livraison et paiement', ar: 'التوصيل والدفع', en: 'Delivery and payment' },
   address: { fr: 'Adresse de livraison', ar: 'عنوان التوصيل', en: 'Delivery address' },
-  recipient: { fr: 'Nom du destinataire', ar: 'اسم المستلم', en: 'Recipient’s name' },
+  recipient: { fr: 'Nom du destinataire', ar: 'اسم المرسَل إليه', en: 'Recipient’s name' },
   street: { fr: 'Rue et numéro', ar: 'النهج والرقم', en: 'Street and number' },
   city: { fr: 'Ville', ar: 'المدينة', en: 'Town' },
   postal: { fr: 'Code postal', ar: 'الترقيم البريدي', en: 'Postal code' },
@@ -16,18 +16,18 @@ export const checkout = {
     en: 'By card, straight away.',
   },
   about_transfer: {
-    fr: 'Sur le compte de la boutique, sous 7 jours.',
+    fr: 'Sur le compte de la boutique, dans les 7 jours.',
     ar: 'إلى حساب المتجر، خلال 7 أيام.',
     en: 'To the shop’s account, within 7 days.',
   },
   onlineOff: {
-    fr: 'Le paiement en ligne n’est pas encore ouvert.',
-    ar: 'الدفع الإلكتروني غير مفعّل بعد.',
-    en: 'Online payment is not open yet.',
+    fr: 'Le paiement en ligne n’est pas encore disponible.',
+    ar: 'الدفع الإلكتروني غير متاح بعد.',
+    en: 'Online payment is not available yet.',
   },
   submit_online: {
     fr: 'Payer {{total, money}}',
-    ar: 'ادفع {{total, money}}',
+    ar: 'دفع {{total, money}}',
     en: 'Pay {{total, money}}',
   },
   submit_transfer: {
@@ -40,19 +40,19 @@ export const checkout = {
   keepBrowsing: { fr: 'Continuer la visite', ar: 'مواصلة التصفّح', en: 'Keep browsing' },
   paymentOf: {
     fr: 'Paiement {{number}} sur {{total}}',
-    ar: 'الدفع {{number}} من {{total}}',
+    ar: 'عملية الدفع {{number}} من {{total}}',
     en: 'Payment {{number}} of {{total}}',
   },
   paid: { fr: 'Paiement reçu. Merci !', ar: 'تم الدفع. شكرا!', en: 'Payment received. Thank you!' },
   notPaidTitle: { fr: 'Paiement non confirmé', ar: 'الدفع غير مؤكد', en: 'Payment not confirmed' },
   notPaidMessage: {
     fr: 'Nous n’avons reçu aucun paiement. Votre commande vous attend.',
-    ar: 'لم يصلنا أي دفع. طلبك في انتظارك.',
-    en: 'We have received no payment. Your order is waiting for you.',
+    ar: 'لم يصلنا أي مبلغ. طلبك في انتظارك.',
+    en: 'We have not received a payment. Your order is waiting for you.',
   },
   cannotCheck: {
     fr: 'Impossible de vérifier pour l’instant. Si vous avez payé, la commande se mettra à jour toute seule.',
-    ar: 'تعذّر التحقق حاليا. إن كنت قد دفعت فسيُحدَّث الطلب تلقائيا.',
+    ar: 'تعذّر التثبّت حاليا. إن تم الدفع فستتغيّر حالة الطلب تلقائيا.',
     en: 'We cannot check just now. If you paid, the order will update by itself.',
   },
   payLater: { fr: 'Payer plus tard', ar: 'الدفع لاحقا', en: 'Pay later' },

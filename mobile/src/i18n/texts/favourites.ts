@@ -5,13 +5,13 @@ export const favourites = {
   toggle: { fr: 'Favori', ar: 'في المفضلة', en: 'Favourite' },
   signInMessage: {
     fr: 'Connectez-vous pour garder vos pièces préférées.',
-    ar: 'سجّل الدخول لتحتفظ بقطعك المفضلة.',
+    ar: 'يرجى تسجيل الدخول لحفظ القطع المفضلة لديك.',
     en: 'Sign in to keep your favourite pieces.',
   },
-  emptyTitle: { fr: 'Pas encore de favori', ar: 'لا شيء في المفضلة', en: 'No favourites yet' },
+  emptyTitle: { fr: 'Pas encore de favoris', ar: 'لا شيء في المفضلة', en: 'No favourites yet' },
   emptyMessage: {
     fr: 'Touchez le cœur sur un produit pour le retrouver ici.',
-    ar: 'اضغط على القلب في صفحة منتج لتجده هنا.',
+    ar: 'يكفي الضغط على القلب في صفحة المنتج ليظهر هنا.',
     en: 'Tap the heart on a product to find it here.',
   },
 } as const satisfies Texts;

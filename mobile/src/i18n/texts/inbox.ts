@@ -8,11 +8,11 @@ export const inbox = {
     en: '{{number}} unread',
   },
   new: { fr: 'Nouveau', ar: 'جديد', en: 'New' },
-  markAllRead: { fr: 'Tout marquer comme lu', ar: 'اعتبار الكل مقروءا', en: 'Mark all as read' },
+  markAllRead: { fr: 'Tout marquer comme lu', ar: 'تحديد الكل كمقروء', en: 'Mark all as read' },
   emptyTitle: { fr: 'Rien de neuf', ar: 'لا جديد', en: 'Nothing new' },
   emptyMessage: {
     fr: 'Les nouvelles de vos commandes arriveront ici.',
     ar: 'ستصلك هنا أخبار طلباتك.',
-    en: 'News of your orders will arrive here.',
+    en: 'Updates on your orders will appear here.',
   },
 } as const satisfies Texts;

@@ -32,12 +32,12 @@ export const money = {
   },
   largeTitle: {
     fr: 'C’est bien ce montant ?',
-    ar: 'هل تقصد هذا المبلغ؟',
+    ar: 'هل هذا هو المبلغ المقصود؟',
     en: 'Is this the amount you mean?',
   },
   largeMessage: {
     fr: 'Ici, on compte en dinars. Si vous comptiez en millimes, écrivez plutôt {{smaller}}.',
-    ar: 'المبالغ هنا بالدينار. إن كنت تحسب بالمليم فاكتب {{smaller}}.',
+    ar: 'المبالغ هنا بالدينار. إن كان قصدك بالمليم فيجب كتابة {{smaller}}.',
     en: 'Amounts here are in dinars. If you were counting in millimes, write {{smaller}} instead.',
   },
   largeConfirm: {
@@ -51,16 +51,20 @@ export const money = {
   shipping: { fr: 'Livraison', ar: 'التوصيل', en: 'Shipping' },
   total: { fr: 'Total', ar: 'المجموع', en: 'Total' },
   reference: { fr: 'Référence', ar: 'المرجع', en: 'Reference' },
-  rib: { fr: 'RIB', ar: 'المعرّف البنكي', en: 'RIB' },
+  rib: { fr: 'RIB', ar: 'رقم الحساب (RIB)', en: 'RIB' },
   iban: { fr: 'IBAN', ar: 'رقم IBAN', en: 'IBAN' },
-  ribOrIban: { fr: 'RIB ou IBAN', ar: 'المعرّف البنكي (RIB أو IBAN)', en: 'RIB or IBAN' },
+  ribOrIban: { fr: 'RIB ou IBAN', ar: 'رقم الحساب البنكي (RIB أو IBAN)', en: 'RIB or IBAN' },
   bankReference: { fr: 'Référence bancaire', ar: 'مرجع العملية البنكية', en: 'Bank reference' },
-  markSent: { fr: 'Marquer comme envoyé', ar: 'تأكيد الإرسال', en: 'Mark as sent' },
+  markSent: { fr: 'Marquer comme envoyé', ar: 'تأكيد إرسال المبلغ', en: 'Mark as sent' },
   markSentMessage: {
-    fr: 'Confirmez que {{amount, money}} sont partis de la banque pour la commande {{reference, code}}.',
-    ar: 'أكّد أن مبلغ {{amount, money}} خرج من البنك عن الطلب {{reference, code}}.',
-    en: 'Confirm that {{amount, money}} has left the bank for order {{reference, code}}.',
+    fr: 'Confirmez que la banque a envoyé {{amount, money}} pour la commande {{reference, code}}.',
+    ar: 'يرجى تأكيد أن البنك أرسل {{amount, money}} عن الطلب {{reference, code}}.',
+    en: 'Confirm that the bank has sent {{amount, money}} for order {{reference, code}}.',
   },
-  sentOn: { fr: 'Envoyé le {{day}}.', ar: 'أُرسل يوم {{day}}.', en: 'Sent on {{day}}.' },
+  sentOn: {
+    fr: 'Argent envoyé le {{day}}.',
+    ar: 'أُرسل المبلغ يوم {{day}}.',
+    en: 'Money sent on {{day}}.',
+  },
   decimalMark: { fr: ',', ar: ',', en: '.' },
 } as const satisfies Texts;

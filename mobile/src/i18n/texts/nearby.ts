@@ -9,15 +9,15 @@ export const nearby = {
     ar: 'اختيار ولاية',
     en: 'Choose a governorate',
   },
-  emptyTitle: { fr: 'Pas d’atelier par ici', ar: 'لا ورشات هنا', en: 'No workshop here' },
+  emptyTitle: { fr: 'Pas d’atelier par ici', ar: 'لا ورشات هنا', en: 'No workshops here' },
   emptyAround: {
-    fr: 'Élargissez la distance, ou choisissez un gouvernorat.',
-    ar: 'وسّع المسافة، أو اختر ولاية.',
-    en: 'Widen the distance, or choose a governorate.',
+    fr: 'Augmentez la distance, ou choisissez un gouvernorat.',
+    ar: 'يمكنك زيادة المسافة أو اختيار ولاية.',
+    en: 'Increase the distance, or choose a governorate.',
   },
   emptyInGovernorate: {
     fr: 'Essayez un gouvernorat voisin. Tous les ateliers livrent dans tout le pays.',
-    ar: 'جرّب ولاية مجاورة. كل الورشات توصل إلى كامل البلاد.',
+    ar: 'يمكنك اختيار ولاية مجاورة. كل الورشات توفّر التوصيل إلى كامل البلاد.',
     en: 'Try a neighbouring governorate. Every workshop ships across the country.',
   },
 } as const satisfies Texts;

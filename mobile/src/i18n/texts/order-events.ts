@@ -3,10 +3,10 @@ import type { Texts } from '@yedina/contract/texts';
 export const orderEvents = {
   placed: { fr: 'Commande passée', ar: 'سُجّل الطلب', en: 'Order placed' },
   reminded: { fr: 'Rappel envoyé', ar: 'أُرسل تذكير', en: 'Reminder sent' },
-  paid: { fr: 'Paiement reçu', ar: 'وصل الدفع', en: 'Payment received' },
-  accepted: { fr: 'Acceptée par la boutique', ar: 'قبله المتجر', en: 'Accepted by the shop' },
-  shipped: { fr: 'Colis envoyé', ar: 'أُرسل الطرد', en: 'Parcel sent' },
-  delivered: { fr: 'Livraison confirmée', ar: 'تأكّد التسليم', en: 'Delivery confirmed' },
+  paid: { fr: 'Paiement reçu', ar: 'تم الدفع', en: 'Payment received' },
+  accepted: { fr: 'Acceptée par la boutique', ar: 'قَبِله المتجر', en: 'Accepted by the shop' },
+  shipped: { fr: 'Colis expédié', ar: 'أُرسل الطرد', en: 'Parcel shipped' },
+  delivered: { fr: 'Livraison confirmée', ar: 'تم تأكيد التسليم', en: 'Delivery confirmed' },
   rejected: { fr: 'Refusée par la boutique', ar: 'رفضه المتجر', en: 'Rejected by the shop' },
   cancelled_by_buyer: {
     fr: 'Annulée par l’acheteur',
@@ -30,7 +30,7 @@ export const orderEvents = {
   },
   out_of_stock: {
     fr: 'Annulée : stock insuffisant',
-    ar: 'أُلغي: الكمية غير كافية',
+    ar: 'أُلغي: الكمية المتوفرة غير كافية',
     en: 'Cancelled: not enough stock',
   },
   lapsed: {
@@ -45,7 +45,7 @@ export const orderEvents = {
   },
   late_transfer: {
     fr: 'Virement reçu après l’annulation',
-    ar: 'وصل التحويل بعد الإلغاء',
+    ar: 'وصول التحويل بعد الإلغاء',
     en: 'Transfer received after cancellation',
   },
   problem_reported: {
@@ -54,13 +54,13 @@ export const orderEvents = {
     en: 'Problem reported by the buyer',
   },
   problem_closed: {
-    fr: 'Signalement clos par un modérateur',
-    ar: 'أغلق مشرف البلاغ',
+    fr: 'Signalement clôturé par un modérateur',
+    ar: 'أغلق المشرف البلاغ',
     en: 'Report closed by a moderator',
   },
   code_spent: {
     fr: 'Annulée : code expiré ou déjà payé',
-    ar: 'أُلغي: الرمز منتهٍ أو مدفوع',
+    ar: 'أُلغي: انتهت صلاحية الرمز أو سبق الدفع به',
     en: 'Cancelled: the code had expired or was already paid',
   },
 } as const satisfies Texts;

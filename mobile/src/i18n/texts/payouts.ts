@@ -2,17 +2,17 @@ import type { Texts } from '@yedina/contract/texts';
 
 export const payouts = {
   title: { fr: 'Versements', ar: 'المستحقات', en: 'Payouts' },
-  status_pending: { fr: 'À verser', ar: 'في انتظار التحويل', en: 'Pending' },
+  status_pending: { fr: 'En attente', ar: 'في انتظار الصرف', en: 'Pending' },
   status_held: {
-    fr: 'Retenu : boutique suspendue',
-    ar: 'معلّق: المتجر موقوف',
+    fr: 'Bloqué : boutique suspendue',
+    ar: 'معلَّق: المتجر موقوف',
     en: 'Held: shop suspended',
   },
-  status_sent: { fr: 'Versé', ar: 'تم التحويل', en: 'Sent' },
+  status_sent: { fr: 'Versé', ar: 'تم الصرف', en: 'Sent' },
   emptyTitle: { fr: 'Pas encore de versement', ar: 'لا مستحقات بعد', en: 'No payouts yet' },
   emptyMessage: {
-    fr: 'Chaque commande payée en ligne vous est versée en entier, une fois livrée.',
-    ar: 'يُحوَّل إليك مبلغ كل طلب مدفوع إلكترونيا كاملا بعد تسليمه.',
-    en: 'Each order paid online is sent to you in full, once it is delivered.',
+    fr: 'Le montant de chaque commande payée en ligne vous est versé en entier, après la livraison.',
+    ar: 'بعد التسليم، يُصرف لك كامل مبلغ كل طلب مدفوع إلكترونيا.',
+    en: 'You get the full amount of each order paid online, once it is delivered.',
   },
 } as const satisfies Texts;

@@ -3,9 +3,9 @@ import type { Texts } from '@yedina/contract/texts';
 export const photos = {
   label: { fr: 'Photos', ar: 'الصور', en: 'Photos' },
   help: {
-    fr: 'Jusqu’à {{most}}. La première est montrée en premier.',
+    fr: 'Jusqu’à {{most}} photos. La première est la photo principale.',
     ar: 'حتى {{most}} صور. الأولى هي الصورة الرئيسية.',
-    en: 'Up to {{most}}. The first is the main one.',
+    en: 'Up to {{most}} photos. The first is the main one.',
   },
   add: { fr: 'Ajouter une photo', ar: 'إضافة صورة', en: 'Add a photo' },
   remove: {
@@ -21,22 +21,26 @@ export const photos = {
   lost: { fr: 'Photo perdue', ar: 'صورة مفقودة', en: 'Photo lost' },
   fileGone: {
     fr: 'Une photo n’est plus sur ce téléphone. Retirez-la et prenez-en une autre.',
-    ar: 'إحدى الصور لم تعد في هذا الهاتف. احذفها والتقط غيرها.',
+    ar: 'إحدى الصور لم تعد في هذا الهاتف. يرجى حذفها والتقاط غيرها.',
     en: 'A photo is no longer on this phone. Remove it and take a new one.',
   },
-  cameraTitle: { fr: 'Photographier', ar: 'التصوير', en: 'Take a photo' },
+  cameraTitle: { fr: 'Prendre une photo', ar: 'التصوير', en: 'Take a photo' },
   advice: {
-    fr: 'Posez l’objet à la lumière du jour et tenez le téléphone droit, à une longueur de bras.',
-    ar: 'ضع القطعة في ضوء النهار وأمسك الهاتف عموديا على بعد ذراع.',
+    fr: 'Posez la pièce à la lumière du jour. Tenez le téléphone droit, à un bras de distance.',
+    ar: 'يُستحسن وضع القطعة في ضوء النهار ومسك الهاتف عموديا على مسافة ذراع.',
     en: 'Put the piece in daylight and hold the phone upright, an arm’s length away.',
   },
   take: { fr: 'Prendre la photo', ar: 'التقاط الصورة', en: 'Take the photo' },
   taken: {
-    fr: 'Photo prête. Le milieu de l’image est gardé.',
+    fr: 'La photo est prête, recadrée au centre.',
     ar: 'الصورة جاهزة. تم الاحتفاظ بوسطها.',
-    en: 'The photo is ready. Its middle is kept.',
+    en: 'The photo is ready, cropped to its centre.',
   },
-  pick: { fr: 'Choisir dans la galerie', ar: 'الاختيار من المعرض', en: 'Choose from the library' },
+  pick: {
+    fr: 'Choisir dans la galerie',
+    ar: 'اختيار من معرض الصور',
+    en: 'Choose from the gallery',
+  },
   noCameraTitle: {
     fr: 'Pas d’accès à l’appareil photo',
     ar: 'الكاميرا غير متاحة',
@@ -44,15 +48,15 @@ export const photos = {
   },
   noCameraMessage: {
     fr: 'Choisissez une photo dans la galerie, ou autorisez l’appareil photo.',
-    ar: 'اختر صورة من المعرض، أو اسمح باستعمال الكاميرا.',
-    en: 'Choose a photo from the library, or allow the camera.',
+    ar: 'يمكنك اختيار صورة من معرض الصور، أو السماح باستعمال الكاميرا.',
+    en: 'Choose a photo from the gallery, or allow camera access.',
   },
   failed: {
-    fr: 'Cette photo n’a pas pu être préparée. Essayez-en une autre.',
-    ar: 'تعذّر تجهيز هذه الصورة. جرّب غيرها.',
-    en: 'This photo could not be prepared. Try another.',
+    fr: 'Impossible d’utiliser cette photo. Essayez-en une autre.',
+    ar: 'تعذّر استعمال هذه الصورة. يرجى تجربة غيرها.',
+    en: 'This photo could not be used. Try another.',
   },
-  cropTitle: { fr: 'Cadrer la photo', ar: 'ضبط إطار الصورة', en: 'Frame the photo' },
+  cropTitle: { fr: 'Recadrer la photo', ar: 'ضبط إطار الصورة', en: 'Crop the photo' },
   left: { fr: 'Cadrer plus à gauche', ar: 'تحريك الإطار يسارا', en: 'Move the frame left' },
   right: { fr: 'Cadrer plus à droite', ar: 'تحريك الإطار يمينا', en: 'Move the frame right' },
   up: { fr: 'Cadrer plus haut', ar: 'تحريك الإطار إلى الأعلى', en: 'Move the frame up' },

@@ -12,11 +12,11 @@ export const products = {
   },
   emptyMessage: {
     fr: 'Photographiez une de vos pièces, donnez-lui un nom et un prix.',
-    ar: 'صوّر إحدى قطعك، ثم أعطها اسما وثمنا.',
+    ar: 'تكفي صورة لإحدى قطعك، مع اسمها وثمنها.',
     en: 'Photograph one of your pieces, then give it a name and a price.',
   },
   status_draft: { fr: 'Brouillon', ar: 'مسودة', en: 'Draft' },
-  status_published: { fr: 'En vente', ar: 'معروض للبيع', en: 'On sale' },
+  status_published: { fr: 'En vente', ar: 'معروض للبيع', en: 'For sale' },
   status_hidden: { fr: 'Masqué', ar: 'مخفي', en: 'Hidden' },
   status_moderated: {
     fr: 'Masqué par un modérateur',
@@ -25,7 +25,7 @@ export const products = {
   },
   hiddenByModerator: {
     fr: 'Un modérateur a masqué ce produit : {{reason}}',
-    ar: 'أخفى مشرف هذا المنتج: {{reason}}',
+    ar: 'أخفى المشرف هذا المنتج: {{reason}}',
     en: 'A moderator hid this product: {{reason}}',
   },
 
@@ -45,18 +45,18 @@ export const products = {
   },
   descriptionHelp: {
     fr: 'Matière, taille et couleurs : tout le monde ne voit pas la photo.',
-    ar: 'المادة والمقاس والألوان، فليس الجميع يرى الصورة.',
+    ar: 'المادة والمقاس والألوان، لمن لا يرى الصورة.',
     en: 'Material, size and colours: not everyone can see the photo.',
   },
   publish: { fr: 'Publier', ar: 'نشر', en: 'Publish' },
   published: {
     fr: 'Votre produit est en vente',
     ar: 'منتجك معروض للبيع',
-    en: 'Your product is on sale',
+    en: 'Your product is now for sale',
   },
-  saveDraft: { fr: 'Garder en brouillon', ar: 'حفظ كمسودة', en: 'Save as a draft' },
+  saveDraft: { fr: 'Enregistrer le brouillon', ar: 'حفظ كمسودة', en: 'Save as a draft' },
   saveHidden: { fr: 'Enregistrer sans publier', ar: 'حفظ دون نشر', en: 'Save without publishing' },
-  hide: { fr: 'Retirer de la vente', ar: 'سحب من البيع', en: 'Take off sale' },
+  hide: { fr: 'Retirer de la vente', ar: 'سحب من البيع', en: 'Remove from sale' },
   discard: { fr: 'Supprimer ce brouillon', ar: 'حذف هذه المسودة', en: 'Delete this draft' },
   discardChanges: {
     fr: 'Abandonner les modifications',
@@ -71,11 +71,11 @@ export const products = {
     ar: 'تعديلات لم تُرسل',
     en: 'Changes not sent',
   },
-  waitingForNetwork: { fr: 'Attend le réseau', ar: 'ينتظر الشبكة', en: 'Waiting to upload' },
+  waitingForNetwork: { fr: 'En attente d’envoi', ar: 'في انتظار الإرسال', en: 'Waiting to upload' },
   uploading: { fr: 'Envoi en cours', ar: 'جارٍ الإرسال', en: 'Uploading' },
   uploadingMessage: {
-    fr: 'Si le réseau coupe, rien n’est perdu.',
-    ar: 'إن انقطعت الشبكة فلن يضيع شيء.',
-    en: 'If the network drops, nothing is lost.',
+    fr: 'Si la connexion est coupée, rien n’est perdu.',
+    ar: 'إن انقطع الاتصال فلن يضيع شيء.',
+    en: 'If the connection drops, nothing is lost.',
   },
 } as const satisfies Texts;

@@ -1,12 +1,12 @@
 import type { Texts } from '@yedina/contract/texts';
 
 export const refunds = {
-  title: { fr: 'Remboursements', ar: 'المبالغ المسترجعة', en: 'Refunds' },
-  status_due: { fr: 'Remboursement dû', ar: 'استرجاع مستحق', en: 'Refund due' },
-  status_sent: { fr: 'Remboursé', ar: 'أُعيد المبلغ', en: 'Refunded' },
+  title: { fr: 'Remboursements', ar: 'إرجاع المبالغ', en: 'Refunds' },
+  status_due: { fr: 'Remboursement en attente', ar: 'في انتظار إرجاع المبلغ', en: 'Refund due' },
+  status_sent: { fr: 'Remboursé', ar: 'تم إرجاع المبلغ', en: 'Refunded' },
   reason_out_of_stock: {
     fr: 'Le stock ne suffisait plus.',
-    ar: 'لم تعد الكمية كافية.',
+    ar: 'الكمية المتوفرة لم تعد كافية.',
     en: 'There was no longer enough stock.',
   },
   reason_rejected: {
@@ -20,9 +20,9 @@ export const refunds = {
     en: 'The order was cancelled.',
   },
   reason_paid_twice: {
-    fr: 'C’était déjà payé.',
+    fr: 'Cet achat était déjà payé.',
     ar: 'كان المبلغ مدفوعا من قبل.',
-    en: 'It had already been paid.',
+    en: 'This purchase had already been paid for.',
   },
   reason_wrong_amount: {
     fr: 'Le montant reçu n’était pas le bon.',
@@ -31,17 +31,17 @@ export const refunds = {
   },
   reason_paid_too_late: {
     fr: 'Le paiement est arrivé trop tard.',
-    ar: 'وصل الدفع بعد فوات الأوان.',
+    ar: 'تم الدفع بعد فوات الأجل.',
     en: 'The payment arrived too late.',
   },
   toCard: {
-    fr: 'L’argent retourne sur la carte utilisée.',
-    ar: 'يعود المبلغ إلى البطاقة المستعملة.',
+    fr: 'L’argent sera remboursé sur la carte utilisée.',
+    ar: 'سيتم إرجاع المبلغ إلى البطاقة المستعملة.',
     en: 'The money goes back to the card that was used.',
   },
   byModerator: {
     fr: 'Un modérateur doit envoyer l’argent.',
-    ar: 'سيرسل مشرف المبلغ.',
+    ar: 'على المشرف إرسال المبلغ.',
     en: 'A moderator has to send the money.',
   },
   byShop: {
@@ -51,15 +51,15 @@ export const refunds = {
   },
   needsAccount: {
     fr: 'La boutique attend le RIB de l’acheteur.',
-    ar: 'ينتظر المتجر المعرّف البنكي للمشتري.',
-    en: 'The shop is waiting for the buyer’s bank account.',
+    ar: 'ينتظر المتجر رقم الحساب البنكي للمشتري.',
+    en: 'The shop is waiting for the buyer’s bank details.',
   },
-  giveAccount: { fr: 'Indiquer le RIB', ar: 'إدخال المعرّف البنكي', en: 'Give the bank account' },
-  changeAccount: { fr: 'Changer de RIB', ar: 'تغيير المعرّف البنكي', en: 'Change the bank account' },
+  giveAccount: { fr: 'Indiquer le RIB', ar: 'إدخال رقم الحساب البنكي', en: 'Add bank details' },
+  changeAccount: { fr: 'Changer de RIB', ar: 'تغيير رقم الحساب البنكي', en: 'Change bank details' },
   accountPrivacy: {
-    fr: 'Il sert seulement à ce remboursement.',
-    ar: 'يُستعمل لإعادة هذا المبلغ فقط.',
-    en: 'It is used for this refund only.',
+    fr: 'Ce RIB sert seulement à ce remboursement.',
+    ar: 'يُستعمل هذا الرقم لإرجاع هذا المبلغ فقط.',
+    en: 'These details are used for this refund only.',
   },
   paymentRef: { fr: 'Référence du paiement', ar: 'مرجع الدفع', en: 'Payment reference' },
 } as const satisfies Texts;

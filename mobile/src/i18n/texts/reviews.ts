@@ -46,8 +46,8 @@ export const reviews = {
     en: 'A few words (optional)',
   },
   howItShows: {
-    fr: 'Votre avis porte votre prénom et une initiale. Vous pouvez le modifier pendant {{days}} jours.',
-    ar: 'يظهر تقييمك باسمك الأول وحرف من لقبك. يمكنك تعديله خلال {{days}} يوما.',
+    fr: 'Votre avis affiche votre prénom et l’initiale de votre nom. Vous pouvez le modifier pendant {{days}} jours.',
+    ar: 'يظهر تقييمك باسمك والحرف الأول من لقبك. يمكنك تعديله خلال {{days}} يوما.',
     en: 'Your review shows your first name and an initial. You can edit it for {{days}} days.',
   },
   publish: { fr: 'Publier mon avis', ar: 'نشر التقييم', en: 'Publish my review' },
@@ -60,19 +60,19 @@ export const reviews = {
   report: { fr: 'Signaler', ar: 'إبلاغ', en: 'Report' },
   reportMessage: {
     fr: 'Un modérateur lira cet avis. Il reste visible en attendant.',
-    ar: 'سيقرأ مشرف هذا التقييم، ويبقى ظاهرا في الأثناء.',
+    ar: 'سيقرأ المشرف هذا التقييم. في الأثناء، يبقى التقييم ظاهرا.',
     en: 'A moderator will read this review. It stays visible meanwhile.',
   },
   keep: { fr: 'Garder l’avis', ar: 'إبقاء التقييم', en: 'Keep the review' },
   keepMessage: {
-    fr: 'L’avis reste visible et le signalement est clos.',
+    fr: 'L’avis restera visible et le signalement sera clôturé.',
     ar: 'يبقى التقييم ظاهرا ويُغلق البلاغ.',
     en: 'The review stays visible and the report is closed.',
   },
   hide: { fr: 'Masquer l’avis', ar: 'إخفاء التقييم', en: 'Hide the review' },
   hideMessage: {
-    fr: 'L’avis disparaît et ne compte plus dans les moyennes.',
+    fr: 'L’avis sera masqué et ne comptera plus dans les notes moyennes.',
     ar: 'يختفي التقييم ولا يُحتسب في المعدلات.',
-    en: 'The review disappears and no longer counts in the averages.',
+    en: 'The review will be hidden and will no longer count towards ratings.',
   },
 } as const satisfies Texts;

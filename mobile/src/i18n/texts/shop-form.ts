@@ -8,25 +8,25 @@ export const shopForm = {
   story: { fr: 'Votre histoire (facultatif)', ar: 'حكايتك (اختياري)', en: 'Your story (optional)' },
   storyHelp: {
     fr: 'Ce que vous fabriquez, et comment.',
-    ar: 'ماذا تصنع، وكيف.',
+    ar: 'منتجاتك وطريقة صنعها.',
     en: 'What you make, and how.',
   },
   contact: {
     fr: 'Contact public (facultatif)',
-    ar: 'وسيلة تواصل علنية (اختياري)',
+    ar: 'وسيلة تواصل للعموم (اختياري)',
     en: 'Public contact (optional)',
   },
   contactHelp: {
-    fr: 'Un téléphone ou un e-mail, visible de tous.',
-    ar: 'هاتف أو بريد إلكتروني يراه الجميع.',
-    en: 'A phone or an e-mail, which anyone can see.',
+    fr: 'Un numéro de téléphone ou un e-mail, visible par tous.',
+    ar: 'رقم هاتف أو بريد إلكتروني يراه الجميع.',
+    en: 'A phone number or an e-mail, which anyone can see.',
   },
   association: { fr: 'Association', ar: 'الجمعية', en: 'Association' },
   associationName: { fr: 'Nom de l’association', ar: 'اسم الجمعية', en: 'Association’s name' },
   registration: {
-    fr: 'Matricule (facultatif)',
+    fr: 'Matricule fiscal (facultatif)',
     ar: 'المعرّف الجبائي (اختياري)',
-    en: 'Registration number (optional)',
+    en: 'Tax number (optional)',
   },
   registrationHelp: {
     fr: 'Il accélère la vérification. Seuls les modérateurs le voient.',
@@ -36,12 +36,12 @@ export const shopForm = {
   place: { fr: 'Où vous trouver', ar: 'مكانك', en: 'Where to find you' },
   mapHelp: {
     fr: 'Touchez la carte pour déplacer le repère.',
-    ar: 'اضغط على الخريطة لنقل العلامة.',
+    ar: 'يمكنك نقل العلامة بالضغط على الخريطة.',
     en: 'Tap the map to move the pin.',
   },
   placePrivacy: {
-    fr: 'Le repère est arrondi à environ 1 km. Votre adresse n’est jamais montrée.',
-    ar: 'يُقرَّب المكان إلى نحو كيلومتر، ولا يظهر عنوانك أبدا.',
+    fr: 'Le repère est placé à environ 1 km près. Votre adresse n’est jamais affichée.',
+    ar: 'مكان العلامة تقريبي، في حدود كيلومتر. لا يظهر عنوانك أبدا.',
     en: 'The pin is rounded to about 1 km. Your address is never shown.',
   },
   money: { fr: 'Votre argent', ar: 'أموالك', en: 'Your money' },
@@ -54,12 +54,12 @@ export const shopForm = {
   shippingHelp: {
     fr: 'Par commande, de 0 à {{most, money}}.',
     ar: 'عن كل طلب، من 0 إلى {{most, money}}.',
-    en: 'For each order, from 0 to {{most, money}}.',
+    en: 'Per order, from 0 to {{most, money}}.',
   },
   changesWait: {
-    fr: 'Un nouveau RIB ou nom d’association doit être validé par un modérateur.',
-    ar: 'تغيير المعرّف البنكي أو اسم الجمعية يحتاج إلى موافقة مشرف.',
-    en: 'A new bank account or association has to be approved by a moderator.',
+    fr: 'Un modérateur doit valider tout changement de RIB ou de nom d’association.',
+    ar: 'تغيير رقم الحساب البنكي أو اسم الجمعية يحتاج إلى موافقة المشرف.',
+    en: 'A moderator has to approve any change of bank details or association.',
   },
   submit: { fr: 'Demander la vérification', ar: 'طلب التوثيق', en: 'Submit for verification' },
 } as const satisfies Texts;

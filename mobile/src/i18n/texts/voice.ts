@@ -20,7 +20,7 @@ export const voice = {
   },
   howToInstall: {
     fr: 'Ajoutez-la dans les réglages du téléphone : Accessibilité, puis Synthèse vocale ou Contenu énoncé.',
-    ar: 'أضفه من إعدادات الهاتف: تسهيل الاستخدام، ثم تحويل النص إلى كلام أو المحتوى المنطوق.',
+    ar: 'يمكنك إضافته من إعدادات الهاتف: تسهيل الاستخدام، ثم تحويل النص إلى كلام أو المحتوى المنطوق.',
     en: 'Add it in the phone’s settings: Accessibility, then Text-to-speech or Spoken Content.',
   },
   dictate: { fr: 'Dicter : {{label}}', ar: 'إملاء: {{label}}', en: 'Dictate: {{label}}' },
@@ -31,32 +31,32 @@ export const voice = {
   },
   dictation_denied: {
     fr: 'Yedina n’a pas accès au micro. Autorisez-le, ou écrivez au clavier.',
-    ar: 'لا يملك التطبيق إذن الميكروفون. اسمح به أو استعمل لوحة المفاتيح.',
-    en: 'Yedina may not use the microphone. Allow it, or use the keyboard.',
+    ar: 'التطبيق غير مسموح له باستعمال الميكروفون. يمكنك السماح له أو استعمال لوحة المفاتيح.',
+    en: 'Yedina has no access to the microphone. Allow it, or use the keyboard.',
   },
   dictation_language: {
-    fr: 'Ce téléphone ne sait pas prendre la dictée dans cette langue. Écrivez au clavier.',
-    ar: 'هذا الهاتف لا يدعم الإملاء بهذه اللغة. استعمل لوحة المفاتيح.',
+    fr: 'Sur ce téléphone, la dictée n’est pas disponible dans cette langue. Écrivez au clavier.',
+    ar: 'الإملاء بهذه اللغة غير متاح في هذا الهاتف. يرجى استعمال لوحة المفاتيح.',
     en: 'This phone cannot take dictation in this language. Use the keyboard.',
   },
   dictation_silence: {
-    fr: 'Rien n’a été entendu. Touchez le micro, puis parlez.',
-    ar: 'لم يُسمع شيء. اضغط على الميكروفون ثم تكلّم.',
+    fr: 'Le téléphone n’a rien entendu. Touchez le micro, puis parlez.',
+    ar: 'لم يُسمع شيء. يرجى الضغط على الميكروفون ثم التكلم.',
     en: 'Nothing was heard. Tap the microphone, then speak.',
   },
   dictation_network: {
-    fr: 'Sur ce téléphone, la dictée demande une connexion.',
-    ar: 'الإملاء في هذا الهاتف يحتاج إلى اتصال.',
-    en: 'On this phone, dictation needs a connection.',
+    fr: 'Sur ce téléphone, il faut une connexion Internet pour dicter.',
+    ar: 'الإملاء في هذا الهاتف يحتاج إلى اتصال بالإنترنت.',
+    en: 'On this phone, dictation needs an internet connection.',
   },
   dictation_unavailable: {
     fr: 'La dictée n’est pas disponible. Écrivez au clavier.',
-    ar: 'الإملاء غير متاح. استعمل لوحة المفاتيح.',
+    ar: 'الإملاء غير متاح. يرجى استعمال لوحة المفاتيح.',
     en: 'Dictation is not available. Use the keyboard.',
   },
   dictation_full: {
     fr: 'Le champ est plein : la fin de la dictée n’a pas été ajoutée.',
-    ar: 'امتلأ الحقل، فلم تُضَف نهاية الإملاء.',
+    ar: 'امتلأت الخانة، فلم تُضَف نهاية الإملاء.',
     en: 'The field is full: the end of what you said was not added.',
   },
 } as const satisfies Texts;
