@@ -75,7 +75,7 @@ describe('the product form', () => {
   test('asks whether 45000 means dinars', async () => {
     await prepareProduct('Bol bleu', '45000');
     await tap('Publish');
-    await expectText(/counting in millimes, write 45.000 instead/);
+    await expectText(/counting in millimes, write 45 instead/);
   });
 
   test('does not publish under 0.5 TND', async () => {

@@ -1,3 +1,4 @@
+import type { Locale } from '@yedina/contract/locale';
 import { formatAmount, mayBeMeantInMillimes, splitDinars } from '@yedina/contract/money';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,11 +36,16 @@ export function useLargeAmountCheck(): LargeAmountCheck {
         <Text variant="lead">{moneyInWords(doubt.amountMillimes, t)}</Text>
         <Text>
           {t('money.largeMessage', {
-            smaller: formatAmount(splitDinars(doubt.amountMillimes).dinars, locale),
+            smaller: asMeantInMillimes(doubt.amountMillimes, locale),
           })}
         </Text>
         <Button label={t('money.largeConfirm')} onPress={goOn} />
       </Dialog>
     ),
   };
+}
+
+/** "45" for 45000, and "45,500" for 45500. */
+function asMeantInMillimes(amountMillimes: number, locale: Locale): string {
+  return formatAmount(splitDinars(amountMillimes).dinars, locale).replace(/[.,]000$/, '');
 }

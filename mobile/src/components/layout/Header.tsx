@@ -31,6 +31,7 @@ export function Header({ title, onBack, actions }: HeaderProps): ReactNode {
 const useStyles = themedStyles(({ colours, borderWidth }) => ({
   header: {
     minHeight: 58,
+    paddingVertical: 4,
     paddingStart: 4,
     paddingEnd: 8,
     borderBottomWidth: borderWidth,

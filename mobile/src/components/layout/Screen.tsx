@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { use, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/pull-to-refresh';
@@ -12,6 +12,9 @@ import { Toast } from '../states/Toast';
 import { FocusMemory, focusSoon } from './focus-memory';
 import { Header } from './Header';
 import { Stack } from './Stack';
+
+/** Lets a toast sit above the main action, and never on it. */
+const ReportFooterHeight = createContext<((height: number) => void) | null>(null);
 
 interface ScreenProps {
   /** Without one there is no header. */
@@ -28,6 +31,7 @@ export function Screen({ title, actions, children }: ScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const isFocused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
   const lastUsed = useRef<HostInstance>(null);
   useEffect(
     () => (isFocused && lastUsed.current ? focusSoon(screenReader, lastUsed) : undefined),
@@ -46,8 +50,8 @@ export function Screen({ title, actions, children }: ScreenProps): ReactNode {
         )}
         <OfflineStrip />
         <View style={styles.screen}>
-          {children}
-          {isFocused && <Toast />}
+          <ReportFooterHeight value={setFooterHeight}>{children}</ReportFooterHeight>
+          {isFocused && <Toast footerHeight={footerHeight} />}
         </View>
       </View>
     </FocusMemory>
@@ -80,10 +84,12 @@ export function Body({ children, cover, onRefresh }: BodyProps): ReactNode {
 /** The main action, pinned above the keyboard and the safe area. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const reportHeight = use(ReportFooterHeight);
   return (
     // It scrolls only when very large text would have it fill the screen.
     <ScrollView
       style={styles.footer}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >

@@ -8,12 +8,12 @@ import { Icon } from '../pictures/Icon';
 import { Text } from '../text/Text';
 
 /** Shows the latest confirmation. `Announcer` says it and ends it. */
-export function Toast(): ReactNode {
+export function Toast({ footerHeight }: { footerHeight: number }): ReactNode {
   const { text } = useStore(useRuntime().toast);
   const styles = useStyles();
   if (!text) return null;
   return (
-    <Row gap={8} style={styles.toast}>
+    <Row gap={8} style={[styles.toast, { bottom: footerHeight + 12 }]}>
       <Icon name="check-circle" tone="inverse" size={20} />
       <Text variant="strong" tone="inverse">
         {text}
@@ -25,7 +25,7 @@ export function Toast(): ReactNode {
 const useStyles = themedStyles(({ colours }) => ({
   toast: {
     position: 'absolute',
-    top: 8,
+
     start: pageMargin,
     end: pageMargin,
     padding: 12,

@@ -31,7 +31,7 @@ export function ReviewCard({ review }: { review: Review }): ReactNode {
           <ActionButton review={review} action="report" />
         </Row>
       )}
-      {user && review.reported && (
+      {user && user.role !== 'moderator' && review.reported && (
         <Text variant="small" tone="soft">
           {t('reviews.reported')}
         </Text>

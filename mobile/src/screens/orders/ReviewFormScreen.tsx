@@ -79,7 +79,12 @@ function StarsField({ control }: { control: Control<Opinion> }): ReactNode {
   } = useController({ control, name: 'stars' });
   return (
     <FieldFrame ref={ref} label={t('reviews.rating')} error={error?.message}>
-      <Row role="radiogroup" aria-label={t('reviews.rating')} gap={0} wraps>
+      <Row
+        role="radiogroup"
+        aria-label={t('reviews.rating')}
+        gap={0}
+        style={{ justifyContent: 'center' }}
+      >
         {starCounts.map((count) => (
           <Tappable
             key={count}
