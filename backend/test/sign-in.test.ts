@@ -56,6 +56,11 @@ describe('an account', () => {
     expect(body.user).toMatchObject({ locale: 'ar', largeButtons: true, highContrast: false });
   });
 
+  test('takes the phone’s language if none was chosen', async () => {
+    const { body } = await signIn(await tokenWith(server)).set('Accept-Language', 'ar');
+    expect(body.user.locale).toBe('ar');
+  });
+
   test('gets a copy of the profile photo that only its owner can see', async () => {
     const { photoKeys } = await addProduct(await verifiedSeller(server));
     const { body } = await signIn(

@@ -18,7 +18,7 @@ export const categories = [
 export type Category = (typeof categories)[number];
 
 export const categoryNames = {
-  jewelry: { fr: 'Bijoux', ar: 'حلي', en: 'Jewellery' },
+  jewelry: { fr: 'Bijoux', ar: 'حُليّ', en: 'Jewellery' },
   bags: { fr: 'Sacs', ar: 'حقائب', en: 'Bags' },
   home_decor: { fr: 'Décoration', ar: 'ديكور', en: 'Home decor' },
   textiles: { fr: 'Textiles', ar: 'منسوجات', en: 'Textiles' },

@@ -1,7 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { Dependencies } from '@yedina/backend/dependencies';
 import type { OpenIdSettings } from '@yedina/backend/gateways/open-id.gateway';
+import { localeOf } from '@yedina/backend/routes/request';
 import { providers, type Provider } from '@yedina/contract/auth';
+import type { Locale } from '@yedina/contract/locale';
 import { roles } from '@yedina/contract/user';
 import { Router, urlencoded } from 'express';
 import { exportJWK, generateKeyPair, SignJWT, type JWTPayload } from 'jose';
@@ -91,7 +93,12 @@ function loginRoutes(dependencies: Dependencies, provider: Provider, grants: Gra
         nonce,
         code_challenge: challenge,
       } = authorizationSchema.parse(request.query);
-      const person = await chosenPerson(dependencies, provider, choiceSchema.parse(request.body));
+      const person = await chosenPerson(
+        dependencies,
+        provider,
+        choiceSchema.parse(request.body),
+        request.get('Accept-Language') ? localeOf(request) : undefined,
+      );
       const code = randomUUID();
       if (person) grants.set(code, { challenge, claims: { ...person, nonce } });
       const answer = new URLSearchParams(
@@ -105,13 +112,14 @@ async function chosenPerson(
   dependencies: Dependencies,
   provider: Provider,
   { login, name }: z.infer<typeof choiceSchema>,
+  browserLocale?: Locale,
 ): Promise<JWTPayload | null> {
   if (login === 'refuse') return null;
   const sub = login === 'new' ? randomUUID() : testSubject(login);
   // Like a Facebook account opened with a phone number, ours give no e-mail.
   const email = provider === 'google' ? `${sub}@example.com` : undefined;
   if (login === 'new') return { sub, email, name };
-  await ensureTestUser(dependencies, provider, login);
+  await ensureTestUser(dependencies, provider, login, browserLocale);
   return { sub, email, name: testLogins[provider][login] };
 }
 

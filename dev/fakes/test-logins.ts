@@ -1,6 +1,7 @@
 import { users } from '@yedina/backend/db/user.schema';
 import type { Dependencies } from '@yedina/backend/dependencies';
 import type { Provider } from '@yedina/contract/auth';
+import type { Locale } from '@yedina/contract/locale';
 import type { Role } from '@yedina/contract/user';
 
 /** Invented people. Accounts are never shared between providers, so each has its own four. */
@@ -23,18 +24,26 @@ export function testSubject(role: Role): string {
   return `test-${role}`;
 }
 
-/** Gives a test login its role ahead of its first sign-in, as the demo does. */
+/** Gives a test login its role ahead of its first sign-in, and the language of whoever borrows it. */
 export async function ensureTestUser(
   { database, clock }: Dependencies,
   provider: Provider,
   role: Role,
+  locale?: Locale,
 ): Promise<void> {
   const user = {
     provider,
     role,
+    locale,
     subject: testSubject(role),
     name: testLogins[provider][role],
     createdAt: clock.now(),
   };
-  await database.insert(users).values(user).onConflictDoNothing();
+  await database
+    .insert(users)
+    .values(user)
+    .onConflictDoUpdate({
+      target: [users.provider, users.subject],
+      set: { name: user.name, locale },
+    });
 }

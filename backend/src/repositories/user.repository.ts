@@ -70,13 +70,13 @@ export function findUsersByEmailOrId(database: Queryable, emailOrId: string): Pr
 /** Makes the account of a social identity, or brings the existing one up to date. */
 export async function upsertUser(
   database: Queryable,
-  identity: { provider: Provider; subject: string; createdAt: Date },
+  ifNew: Pick<typeof users.$inferInsert, 'provider' | 'subject' | 'locale' | 'createdAt'>,
   details: Pick<UserRow, 'name'> & Partial<UserRow>,
 ): Promise<UserRow> {
   return onlyRow(
     await database
       .insert(users)
-      .values({ ...identity, ...details })
+      .values({ ...ifNew, ...details })
       .onConflictDoUpdate({ target: [users.provider, users.subject], set: details })
       .returning(),
   );

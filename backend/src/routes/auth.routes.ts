@@ -53,7 +53,11 @@ export function addAuthRoutes(router: Router, dependencies: Dependencies): void 
 
   router.post('/auth/social', async (request, response) => {
     response.json(
-      await signInWithIdToken(dependencies, parseInput(socialSignInSchema, request.body)),
+      await signInWithIdToken(
+        dependencies,
+        parseInput(socialSignInSchema, request.body),
+        localeOf(request),
+      ),
     );
   });
 

@@ -7,6 +7,7 @@ import type {
   SocialSignIn,
   TicketExchange,
 } from '@yedina/contract/auth';
+import type { Locale } from '@yedina/contract/locale';
 import type { Dependencies } from '../dependencies';
 import { Refusal } from '../errors/refusal';
 import type { Identity, IdentityProvider } from '../gateways/identity.gateway';
@@ -75,7 +76,7 @@ export async function exchangeTicket(
 }
 
 /** An ID token proves who someone is if it verifies, and its nonce is ours and unused. */
-export async function proveIdentity(
+async function proveIdentity(
   dependencies: Dependencies,
   { provider, idToken }: ProviderToken,
 ): Promise<Identity> {
@@ -93,6 +94,7 @@ export async function proveIdentity(
 export async function signInWithIdToken(
   dependencies: Dependencies,
   { provider, idToken, preferences }: SocialSignIn,
+  phoneLocale: Locale,
 ): Promise<Session> {
   const identity = await proveIdentity(dependencies, { provider, idToken });
   const identityProvider = requireProvider(dependencies, provider);
@@ -101,6 +103,7 @@ export async function signInWithIdToken(
     identityProvider,
     identity,
     preferences,
+    phoneLocale,
   });
   return openSession(dependencies, userId);
 }

@@ -1,5 +1,5 @@
 import type { Provider } from '@yedina/contract/auth';
-import { defaultLocale } from '@yedina/contract/locale';
+import type { Locale } from '@yedina/contract/locale';
 import type { Preferences, User, UserChanges } from '@yedina/contract/user';
 import type { Database, Queryable } from '../db/database';
 import { inTransaction } from '../db/transaction';
@@ -25,17 +25,24 @@ interface Enrolment {
   identityProvider: IdentityProvider;
   identity: Identity;
   preferences: Partial<Preferences>;
+  /** For a new account alone: an old one keeps its language unless the user has chosen another. */
+  phoneLocale: Locale;
 }
 
 /** Gives the id of this identity's account, which its first sign-in makes. */
 export async function enrolIdentity(
   dependencies: Dependencies,
-  { provider, identityProvider, identity, preferences }: Enrolment,
+  { provider, identityProvider, identity, preferences, phoneLocale }: Enrolment,
 ): Promise<string> {
-  const name = identity.name ?? translate(preferences.locale ?? defaultLocale, 'words.unnamedUser');
+  const name = identity.name ?? translate(phoneLocale, 'words.unnamedUser');
   const user = await upsertUser(
     dependencies.database,
-    { provider, subject: identity.subject, createdAt: dependencies.clock.now() },
+    {
+      provider,
+      subject: identity.subject,
+      locale: phoneLocale,
+      createdAt: dependencies.clock.now(),
+    },
     { ...preferences, name, email: identity.email },
   );
   if (user.photoKey || !identity.photoUrl) return user.id;

@@ -4,8 +4,9 @@ import { preferencesSchema } from '@yedina/contract/user';
 import type { Runtime } from '../providers/runtime';
 import { endSession, signInWithTicket, startSignIn } from '../services/auth';
 import { deleteMe } from '../services/me';
-import { emptyCart } from '../stores/cart.store';
+import { emptyCart, type CartLine } from '../stores/cart.store';
 import { signedOut } from '../stores/session.store';
+import { matchDirectionToLanguage } from '../stores/settings.store';
 
 /** False if the user turned back before the end. */
 export async function signIn(runtime: Runtime, provider: Provider): Promise<boolean> {
@@ -25,11 +26,10 @@ export async function finishSignIn(runtime: Runtime, link: string | null): Promi
   const ticket = link && ticketIn(link);
   if (!ticket || !signInUnderWay) return false;
 
-  const { locale, unsavedPreferences } = runtime.settings.getState();
   const session = await signInWithTicket(
     runtime.api,
     { ticket, verifier: signInUnderWay.verifier },
-    { ...unsavedPreferences, locale },
+    runtime.settings.getState().unsavedPreferences,
   );
   await enter(runtime, session, signInUnderWay.provider);
   return true;
@@ -40,15 +40,24 @@ async function enter(
   { token, user }: Session,
   provider: Provider,
 ): Promise<void> {
-  const { session, settings } = runtime;
-  const { ownerId } = session.getState();
-  if (ownerId !== null && ownerId !== user.id) await wipeBelongings(runtime);
+  const { session, settings, cart, device } = runtime;
+  const { ownerId, isGuest } = session.getState();
+  // A guest has had the cart in hand since its last owner's session ended.
+  if (ownerId !== null && ownerId !== user.id)
+    await wipeBelongings(runtime, isGuest ? cart.getState().lines : []);
   settings.setState({
     ...preferencesSchema.parse(user),
     unsavedPreferences: {},
     lastProvider: provider,
   });
   await session.setState({ token, user, ownerId: user.id, isGuest: false, signInUnderWay: null });
+  await matchDirectionToLanguage(settings, device.display);
+}
+
+/** For someone who has just signed in as the wrong person, perhaps on their way to pay. */
+export async function changeAccount({ api, session }: Runtime): Promise<void> {
+  endSession(api).catch(() => undefined);
+  await session.setState({ ...signedOut, destination: session.getState().destination });
 }
 
 export async function signOut(runtime: Runtime): Promise<void> {
@@ -83,10 +92,10 @@ export function endExpiredSession(runtime: Runtime): void {
   void forgetAnswers(runtime);
 }
 
-async function wipeBelongings(runtime: Runtime): Promise<void> {
+async function wipeBelongings(runtime: Runtime, keptLines: CartLine[] = []): Promise<void> {
   const { cart, drafts, device } = runtime;
   void forgetAnswers(runtime);
-  await cart.setState(emptyCart);
+  await cart.setState({ ...emptyCart, lines: keptLines });
   await drafts.setState({ drafts: [] });
   device.files.removeAll();
 }

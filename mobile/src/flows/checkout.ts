@@ -46,9 +46,13 @@ export async function recoverCheckout(runtime: Runtime): Promise<Order[] | null>
 
 async function takeOutOfCart({ cart, queryClient }: Runtime, orders: Order[]): Promise<void> {
   for (const order of orders) queryClient.setQueryData(['order', order.id], order);
-  const orderedIds = orders.flatMap((order) => order.items.map((item) => item.productId));
+  const ordered = new Map(
+    orders.flatMap(({ items }) => items.map(({ productId, qty }) => [productId, qty] as const)),
+  );
   await cart.setState(({ lines }) => ({
-    lines: lines.filter((line) => !orderedIds.includes(line.productId)),
+    lines: lines
+      .map((line) => ({ ...line, qty: line.qty - (ordered.get(line.productId) ?? 0) }))
+      .filter((line) => line.qty > 0),
     unansweredKey: null,
   }));
 }

@@ -23,8 +23,13 @@ export async function uploadDraft(
         changePhotos(runtime, draft, (photo) => (photo.id === uploaded.id ? uploaded : photo)),
     });
     const details = { ...fields, priceMillimes, photoKeys, status };
+    await changeDraft(drafts, draft.id, () => ({ tries: [...draft.tries, details] }));
     const product = draft.original
-      ? await changeProduct(runtime.api, draft.id, changedFields(draft.original, details))
+      ? await changeProduct(
+          runtime.api,
+          draft.id,
+          changesSince([draft.original, ...draft.tries], details),
+        )
       : await createOnce(runtime, draft, details);
     await discardDraft(drafts, device.files, draft.id);
     return product;
@@ -41,18 +46,27 @@ export async function uploadDraft(
   }
 }
 
+/** The fields that differ from any version which the server may hold. */
+function changesSince(
+  versions: ProductDetails[],
+  details: ProductDetails,
+): Partial<ProductDetails> {
+  return versions.reduce(
+    (changes, version) => ({ ...changes, ...changedFields(version, details) }),
+    {},
+  );
+}
+
 /** If an earlier try did reach the server, its product comes back and is brought up to date. */
 async function createOnce(
-  { api, drafts }: Runtime,
+  { api }: Runtime,
   draft: Draft,
   details: ProductDetails,
 ): Promise<Product> {
-  const sentStocks = [...draft.sentStocks, details.stock];
-  await changeDraft(drafts, draft.id, () => ({ sentStocks }));
   const product = await createProduct(api, details, draft.id);
 
   // A stock that differs although the seller never changed it means that a piece has sold.
-  const stock = sentStocks.every((sent) => sent === details.stock) ? product.stock : details.stock;
+  const stock = changesSince(draft.tries, details).stock ?? product.stock;
   const changes = changedFields<ProductDetails>(product, { ...details, stock });
   return Object.keys(changes).length > 0 ? changeProduct(api, product.id, changes) : product;
 }

@@ -7,7 +7,7 @@ import type { DraftPhoto } from '../stores/drafts.store';
 interface UploadListeners {
   /** From 0 to 1, over all the photos. */
   onProgress?: (fraction: number) => void;
-  onUploaded?: (photo: DraftPhoto) => Promise<void>;
+  onUploaded?: (photo: DraftPhoto) => unknown;
 }
 
 /** One at a time, which is kindest to a weak network, skipping those that already have a key. */

@@ -7,6 +7,8 @@ import { pickVoice, splitByScript } from '../lib/utterances';
 export interface Voice {
   /** Resolves when it has finished or been stopped, with the languages that had no voice. */
   read(text: string, locale: Locale): Promise<Locale[]>;
+  /** The same, once whatever is being read has ended. */
+  readNext(text: string, locale: Locale): Promise<Locale[]>;
   stopReading(): void;
   listen: Dictation['listen'];
   stopListening(): void;
@@ -15,17 +17,29 @@ export interface Voice {
 export function createVoice({ speech, dictation, screenReader }: Device): Voice {
   // Raised by each new reading and each stop, which tells an earlier reading to give way.
   let turn = 0;
+  let speaking: Promise<unknown> = Promise.resolve();
   let listening: Promise<unknown> | null = null;
 
   function stopReading(): void {
     turn += 1;
+    speaking = Promise.resolve();
     void speech.stop();
   }
 
-  async function read(text: string, locale: Locale): Promise<Locale[]> {
-    if (listening) return [];
+  function read(text: string, locale: Locale): Promise<Locale[]> {
     stopReading();
+    return readNext(text, locale);
+  }
+
+  function readNext(text: string, locale: Locale): Promise<Locale[]> {
     const ownTurn = turn;
+    const reading = speaking.then(() => say(text, locale, ownTurn));
+    speaking = Promise.allSettled([reading]);
+    return reading;
+  }
+
+  async function say(text: string, locale: Locale, ownTurn: number): Promise<Locale[]> {
+    if (listening) return [];
     if (await screenReader.isOn()) {
       screenReader.announce(text);
       return [];
@@ -54,5 +68,5 @@ export function createVoice({ speech, dictation, screenReader }: Device): Voice 
     return session;
   };
 
-  return { read, stopReading, listen, stopListening: () => dictation.stop() };
+  return { read, readNext, stopReading, listen, stopListening: () => dictation.stop() };
 }

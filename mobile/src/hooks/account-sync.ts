@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useRuntime, useSettings } from '../providers/runtime-context';
 import { changeMe, fetchMe } from '../services/me';
 import { refreshUser } from '../stores/session.store';
-import { useIsOnline } from './queries';
+import { useIsOnline } from './connection';
 
 /** Keeps the stored user fresh, and saves to the account the settings changed on this phone. */
 export function useAccountSync(): void {
@@ -12,10 +12,10 @@ export function useAccountSync(): void {
   const isOnline = useIsOnline();
   const unsaved = useSettings((state) => state.unsavedPreferences);
 
-  const { data: user } = useQuery({ queryKey: ['me'], queryFn: () => fetchMe(api) });
+  const { data: user, dataUpdatedAt } = useQuery({ queryKey: ['me'], queryFn: () => fetchMe(api) });
   useEffect(() => {
     if (user) refreshUser(session, user);
-  }, [session, user]);
+  }, [session, user, dataUpdatedAt]);
 
   const { mutate: save } = useMutation({
     mutationFn: (preferences: Partial<Preferences>) => changeMe(api, preferences),

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { checkOut, recoverCheckout, refreshCart } from '../flows/checkout';
 import { useCart, useRuntime } from '../providers/runtime-context';
 import { openSignedIn } from '../stores/session.store';
-import { useIsOnline, useScreenQuery } from './queries';
+import { useIsOnline } from './connection';
+import { useScreenQuery } from './queries';
 
 /** Keeps the cart's prices and stock true while a screen shows them, and after each refusal. */
 export function useFreshCart(): void {
@@ -53,7 +54,7 @@ export function useUnansweredCheckout(): void {
         orders &&
         openSignedIn(runtime.session, {
           name: 'Placed',
-          params: { orderIds: orders.map(({ id }) => id) },
+          params: { orderIds: orders.map(({ id }) => id), wasUnanswered: true },
         }),
       // The key stays, so ordering again is still safe.
       () => undefined,

@@ -1,14 +1,22 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type InfiniteData,
+  type QueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import type { Page } from '@yedina/contract/page';
 import type { Product, ProductStatus } from '@yedina/contract/product';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { uploadDraft } from '../flows/draft-upload';
 import { describeFailure } from '../lib/describe-failure';
+import { sentences } from '../lib/sentences';
 import { useRuntime } from '../providers/runtime-context';
 import { failureKindOf, refusalCodeOf } from '../services/call-failure';
 import { changeDraft, type Draft } from '../stores/drafts.store';
-import { useIsOnline } from './queries';
+import { useIsOnline } from './connection';
+import { useTelling } from './feedback';
 
 export function useDrafts(): Draft[] {
   return useStore(useRuntime().drafts, (state) => state.drafts);
@@ -26,35 +34,58 @@ export function useUploadDraft(): UseMutationResult<
 > {
   const runtime = useRuntime();
   const { t } = useTranslation();
+  const tell = useTelling();
   return useMutation({
     mutationFn: ({ draft, status }) => uploadDraft(runtime, draft, status),
-    onSuccess: (product) => runtime.queryClient.setQueryData(['product', product.id], product),
-
+    onSuccess: (product) => showSaved(runtime.queryClient, product),
     onError: async (error, { draft }) => {
-      // These two mend themselves on the next try. Anything else needs the seller to look.
-      const hadOldUploads = draft.typed.photos.some(({ key, fileName }) => key && fileName);
-      if (
-        failureKindOf(error) === 'offline' ||
-        (refusalCodeOf(error) === 'photo_unknown' && hadOldUploads)
-      )
-        return;
-      await changeDraft(runtime.drafts, draft.id, () => ({
-        isQueued: false,
-        refusal: describeFailure(error, t),
-      }));
+      if (mendsItself(error, draft)) return;
+      const refusal = describeFailure(error, t);
+      if (draft.isQueued) tell(sentences(draft.typed.title, refusal));
+      await changeDraft(runtime.drafts, draft.id, () => ({ isQueued: false, refusal }));
     },
   });
 }
 
+/** Its draft is gone, so it has to be in the list even if the list cannot be fetched again. */
+function showSaved(queryClient: QueryClient, product: Product): void {
+  queryClient.setQueryData(['product', product.id], product);
+  queryClient.setQueryData<InfiniteData<Page<Product>>>(['own-products'], (list) => {
+    const [first = { items: [], nextCursor: null }] = list?.pages ?? [];
+    const items = [product, ...first.items.filter(({ id }) => id !== product.id)];
+    return { pages: [{ ...first, items }], pageParams: [''] };
+  });
+}
+
+function mendsItself(error: Error, { typed }: Draft): boolean {
+  const hadOldUploads = typed.photos.some(({ key, fileName }) => key && fileName);
+  const code = refusalCodeOf(error);
+  return (
+    failureKindOf(error) !== 'refused' ||
+    code === 'too_many_requests' ||
+    (code === 'photo_unknown' && hadOldUploads)
+  );
+}
+
+const retryMilliseconds = 10_000;
+
 /** Sends the saved drafts, one after the other, whenever there is a network. It never publishes. */
 export function useDraftQueue(): void {
-  const { drafts, uploads } = useRuntime();
+  const { drafts, uploads, openDraft } = useRuntime();
   const isOnline = useIsOnline();
-  const next = useStore(drafts, (state) => state.drafts.find((draft) => draft.isQueued));
-  const { mutate: upload, isPending } = useUploadDraft();
+  const { id: openId } = useStore(openDraft);
+  const next = useStore(drafts, (state) =>
+    state.drafts.find(({ id, isQueued }) => isQueued && id !== openId),
+  );
+  const { mutate: upload, isPending, error } = useUploadDraft();
+  const pause = error && failureKindOf(error) !== 'offline' ? retryMilliseconds : 0;
 
   useEffect(() => {
     if (!isOnline || isPending || !next || uploads.getState()[next.id] !== undefined) return;
-    upload({ draft: next, status: next.original?.status ?? 'draft' });
-  }, [isOnline, isPending, next, upload, uploads]);
+    const timer = setTimeout(
+      () => upload({ draft: next, status: next.original?.status ?? 'draft' }),
+      pause,
+    );
+    return () => clearTimeout(timer);
+  }, [isOnline, isPending, next, pause, upload, uploads]);
 }

@@ -1,5 +1,5 @@
 import type { Locale } from '@yedina/contract/locale';
-import { useEffect, useEffectEvent } from 'react';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { spokenForm } from '../lib/spoken-form';
 import { languageOf } from '../lib/utterances';
@@ -11,11 +11,17 @@ export function useSpokenForm(): (text: string) => string {
   return (text) => spokenForm(text, t);
 }
 
+/** False inside a screen that another one covers, which has to keep quiet. */
+export const IsInView = createContext(true);
+
 /** Has a screen reader say a text when it appears, and again whenever it changes. */
 export function useAnnouncement(text: string | null | undefined): void {
   const { device } = useRuntime();
   const spoken = useSpokenForm();
-  const announce = useEffectEvent((news: string) => device.screenReader.announce(spoken(news)));
+  const isInView = use(IsInView);
+  const announce = useEffectEvent((news: string) => {
+    if (isInView) device.screenReader.announce(spoken(news));
+  });
   useEffect(() => {
     if (text) announce(text);
   }, [text]);
@@ -35,7 +41,16 @@ export function useConfirmation(): (text: string) => void {
   const { toast, device } = useRuntime();
   return (text) => {
     device.haptics.success();
-    toast.setState({ text });
+    toast.setState({ text, isConfirmation: true });
+  };
+}
+
+/** The same, for news that has no place on the screen in view. */
+export function useTelling(): (text: string) => void {
+  const { toast, device } = useRuntime();
+  return (text) => {
+    device.haptics.tap();
+    toast.setState({ text, isConfirmation: false });
   };
 }
 

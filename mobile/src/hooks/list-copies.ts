@@ -1,7 +1,8 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Page } from '@yedina/contract/page';
 import { useMemo } from 'react';
 import { useRuntime } from '../providers/runtime-context';
+import type { QuerySubject } from '../storage/query-subjects';
 
 interface Copy<Item> {
   initialData: Item;
@@ -10,7 +11,7 @@ interface Copy<Item> {
 
 /** The freshest copy of an item that these lists hold, so its page paints at once, and offline. */
 export function useCopyFromLists<Item extends { id: string }>(
-  lists: string[],
+  lists: readonly QuerySubject[],
   itemId: string,
 ): Copy<Item> | undefined {
   const { queryClient } = useRuntime();
@@ -34,4 +35,20 @@ export function useCopyFromLists<Item extends { id: string }>(
       (first, second) => second.initialDataUpdatedAt - first.initialDataUpdatedAt,
     )[0];
   }, [queryClient, lists, itemId]);
+}
+
+/** Passes a list's items on to their own pages, which offline must not tell an older story. */
+export async function sharingCopies<Item extends { id: string }>(
+  queryClient: QueryClient,
+  subject: QuerySubject,
+  fetching: Promise<Page<Item>>,
+): Promise<Page<Item>> {
+  const updatedAt = Date.now();
+  const page = await fetching;
+  for (const item of page.items) {
+    const known = queryClient.getQueryState([subject, item.id]);
+    if (known && known.dataUpdatedAt < updatedAt)
+      queryClient.setQueryData([subject, item.id], item, { updatedAt });
+  }
+  return page;
 }

@@ -2,15 +2,17 @@ import type { InboxItem } from '@yedina/contract/inbox';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useRuntime, useSettings } from '../providers/runtime-context';
 import { changeMe } from '../services/me';
+import { useIsOnline } from './connection';
+import { useTelling } from './feedback';
 import { useOpenInboxItem, useUnread } from './inbox';
-import { useIsOnline } from './queries';
 
 const pollMilliseconds = 30_000;
 
 /** Hears of new inbox items, by polling or by push; refreshes the screen and raises one alert. */
 export function useNews(): void {
-  const { device, queryClient, settings } = useRuntime();
+  const { device, queryClient, settings, toast } = useRuntime();
   const { data: unread } = useUnread(pollMilliseconds);
+  const tellOnScreen = useTelling();
   const openItem = useEffectEvent(useOpenInboxItem());
   /** When the latest item that the user has been told of was written. */
   const toldUpTo = useRef<string | null>(null);
@@ -22,6 +24,8 @@ export function useNews(): void {
       predicate: ({ queryKey: [subject] }) => subject !== 'catalogue',
     });
     if (settings.getState().notifications) void device.alerts.show(item);
+    // A toast that is showing answers something that the user did, which comes first.
+    else if (!toast.getState().text) tellOnScreen(item.text);
   });
 
   useEffect(() => {

@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { Order, PaymentPage } from '@yedina/contract/order';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeEvent } from '../lib/order-words';
 import { useRuntime } from '../providers/runtime-context';
 import {
   checkPayment,
@@ -12,21 +14,27 @@ import {
   type OrderFilter,
   type OrderMove,
 } from '../services/orders';
-import { useCopyFromLists } from './list-copies';
-import { useIsOnline, usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
+import { useIsOnline } from './connection';
+import { useConfirmation } from './feedback';
+import { sharingCopies, useCopyFromLists } from './list-copies';
+import { usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
 
 export function useOrders(filter: OrderFilter): PagedQuery<Order> {
-  const { api } = useRuntime();
-  return usePagedQuery(['orders', filter], (cursor) => fetchOrders(api, filter, cursor));
+  const { api, queryClient } = useRuntime();
+  return usePagedQuery(['orders', filter], (cursor) =>
+    sharingCopies(queryClient, 'order', fetchOrders(api, filter, cursor)),
+  );
 }
 
-const orderLists = ['orders'];
+const orderLists = ['orders'] as const;
 
-export function useOrder(orderId: string, refetchInterval?: number): UseQueryResult<Order> {
+/** Without an id, it waits for one. */
+export function useOrder(orderId = '', refetchInterval?: number): UseQueryResult<Order> {
   const { api } = useRuntime();
   return useScreenQuery({
     queryKey: ['order', orderId],
     queryFn: () => fetchOrder(api, orderId),
+    enabled: orderId !== '',
     refetchInterval,
     ...useCopyFromLists<Order>(orderLists, orderId),
   });
@@ -34,9 +42,16 @@ export function useOrder(orderId: string, refetchInterval?: number): UseQueryRes
 
 export function useMoveOrder(orderId: string): UseMutationResult<Order, Error, OrderMove> {
   const { api, queryClient } = useRuntime();
+  const { t } = useTranslation();
+  const confirm = useConfirmation();
   return useMutation({
     mutationFn: (move) => moveOrder(api, orderId, move),
-    onSuccess: (order) => queryClient.setQueryData(['order', orderId], order),
+    onSuccess: (order) => {
+      queryClient.setQueryData(['order', orderId], order);
+      // What really happened: confirming a transfer cancels an order whose stock has gone.
+      const outcome = order.events.at(-1);
+      if (outcome) confirm(describeEvent(outcome, t));
+    },
   });
 }
 

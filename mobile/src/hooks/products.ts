@@ -8,8 +8,9 @@ import {
   moderateProduct,
   type CatalogueFilter,
 } from '../services/products';
-import { useCopyFromLists } from './list-copies';
-import { useIsOnline, usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
+import { useIsOnline } from './connection';
+import { sharingCopies, useCopyFromLists } from './list-copies';
+import { usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
 
 export function useCatalogue(filter: CatalogueFilter): PagedQuery<ProductSummary> {
   const { api } = useRuntime();
@@ -20,24 +21,27 @@ export function useCatalogue(filter: CatalogueFilter): PagedQuery<ProductSummary
 }
 
 export function useOwnProducts(): PagedQuery<Product> {
-  const { api } = useRuntime();
-  return usePagedQuery(['own-products'], (cursor) => fetchOwnProducts(api, cursor));
+  const { api, queryClient } = useRuntime();
+  return usePagedQuery(['own-products'], (cursor) =>
+    sharingCopies(queryClient, 'product', fetchOwnProducts(api, cursor)),
+  );
 }
 
-const summaryLists = ['catalogue', 'favourites'];
+const summaryLists = ['catalogue', 'favourites'] as const;
 
 /** What a list already knows of a product, for its page to paint while the rest arrives. */
 export function useListedProduct(productId: string): ProductSummary | undefined {
   return useCopyFromLists<ProductSummary>(summaryLists, productId)?.initialData;
 }
 
-const productLists = ['own-products'];
+const productLists = ['own-products'] as const;
 
 export function useProduct(productId: string): UseQueryResult<Product> {
   const { api } = useRuntime();
   return useScreenQuery({
     queryKey: ['product', productId],
     queryFn: () => fetchProduct(api, productId),
+    staleTime: 0,
     ...useCopyFromLists<Product>(productLists, productId),
   });
 }

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { Order } from '@yedina/contract/order';
 import type { Acceptance, NewMilestone, NewProject, Project } from '@yedina/contract/project';
+import { useState } from 'react';
 import { uploadPhotos } from '../flows/photo-upload';
 import { useRuntime } from '../providers/runtime-context';
 import {
@@ -14,15 +15,17 @@ import {
 } from '../services/projects';
 import type { DraftPhoto } from '../stores/drafts.store';
 import { useIdempotencyKey } from './forms';
-import { useCopyFromLists } from './list-copies';
+import { sharingCopies, useCopyFromLists } from './list-copies';
 import { usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
 
 export function useProjects(): PagedQuery<Project> {
-  const { api } = useRuntime();
-  return usePagedQuery(['projects'], (cursor) => fetchProjects(api, cursor));
+  const { api, queryClient } = useRuntime();
+  return usePagedQuery(['projects'], (cursor) =>
+    sharingCopies(queryClient, 'project', fetchProjects(api, cursor)),
+  );
 }
 
-const projectLists = ['projects'];
+const projectLists = ['projects'] as const;
 
 export function useProject(projectId: string): UseQueryResult<Project> {
   const { api } = useRuntime();
@@ -59,12 +62,22 @@ export type MilestoneWithPhotos = Omit<NewMilestone, 'photoKeys'> & { photos: Dr
 
 export function usePostMilestone(
   projectId: string,
+  onProgress: (fraction: number) => void,
 ): UseMutationResult<Project, Error, MilestoneWithPhotos> {
   const runtime = useRuntime();
   const keyFor = useIdempotencyKey();
+  const [uploaded] = useState(() => new Map<string, DraftPhoto>());
   return useMutation({
     mutationFn: async ({ photos, ...words }) => {
-      const milestone = { ...words, photoKeys: await uploadPhotos(runtime, photos) };
+      const photoKeys = await uploadPhotos(
+        runtime,
+        photos.map((photo) => uploaded.get(photo.id) ?? photo),
+        {
+          onProgress,
+          onUploaded: (photo) => uploaded.set(photo.id, photo),
+        },
+      );
+      const milestone = { ...words, photoKeys };
       const project = await postMilestone(runtime.api, projectId, milestone, keyFor(milestone));
       for (const { fileName } of photos) if (fileName) runtime.device.files.remove(fileName);
       return project;

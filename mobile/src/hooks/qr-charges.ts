@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { qrChargeIdIn } from '@yedina/contract/links';
 import type { Order } from '@yedina/contract/order';
 import type { DayTakings, QrCharge } from '@yedina/contract/qr-charge';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useRuntime } from '../providers/runtime-context';
 import {
   cancelQrCharge,
@@ -12,7 +11,6 @@ import {
   fetchQrTakings,
   orderFromQrCharge,
 } from '../services/qr-charges';
-import { openSignedIn } from '../stores/session.store';
 import { useIdempotencyKey } from './forms';
 import { usePagedQuery, useScreenQuery, type PagedQuery } from './queries';
 
@@ -22,7 +20,13 @@ export function useOpenQrCharge(): UseMutationResult<QrCharge, Error, number> {
   // The next customer may owe the same amount, and needs a code of their own.
   const [previousId, setPreviousId] = useState('');
   return useMutation({
-    mutationFn: (amount) => createQrCharge(api, amount, keyFor([amount, previousId])),
+    mutationFn: async (amount) => {
+      const charge = await createQrCharge(api, amount, keyFor([amount, previousId]));
+      // After a lost answer, the key may bring back a code that has run out since.
+      return charge.status === 'open'
+        ? charge
+        : createQrCharge(api, amount, keyFor([amount, charge.id]));
+    },
     onSuccess: (charge) => {
       setPreviousId(charge.id);
       queryClient.setQueryData(['qr-charge', charge.id], charge);
@@ -72,17 +76,4 @@ export function useQrSales(): PagedQuery<QrCharge> {
 export function useQrTakings(): UseQueryResult<DayTakings> {
   const { api } = useRuntime();
   return useScreenQuery({ queryKey: ['qr-takings'], queryFn: () => fetchQrTakings(api) });
-}
-
-/** Follows "Open in Yedina" from a QR's web page, whether or not the app was running. */
-export function useQrChargeLinks(): void {
-  const { api, device, session } = useRuntime();
-  useEffect(() => {
-    function follow(link: string | null): void {
-      const chargeId = link && qrChargeIdIn(link, api.url);
-      if (chargeId) openSignedIn(session, { name: 'QrPayment', params: { chargeId } });
-    }
-    void device.links.launchLink().then(follow);
-    return device.links.onLink(follow);
-  }, [api, device, session]);
 }

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
-  onlineManager,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -11,9 +10,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '@yedina/contract/page';
-import { useSyncExternalStore } from 'react';
-import { useRuntime } from '../providers/runtime-context';
-import { fetchHealth } from '../services/health';
 
 /** A query that rests while its screen is out of view, and catches up when it comes back. */
 export function useScreenQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
@@ -43,19 +39,4 @@ export function usePagedQuery<Item extends { id: string }>(
     // A refresh fetches every page again, which a long list should not cost at each return.
     staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 1 ? 5 * 60_000 : 5000),
   });
-}
-
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-}
-
-/** True until the server says that it has no payment gateway. */
-export function useHasOnlinePayment(): boolean {
-  const { api } = useRuntime();
-  const { data } = useScreenQuery({
-    queryKey: ['health'],
-    queryFn: () => fetchHealth(api),
-    staleTime: 60 * 60_000,
-  });
-  return data?.onlinePayment ?? true;
 }

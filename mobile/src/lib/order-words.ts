@@ -3,7 +3,7 @@ import { leftToRight } from '@yedina/contract/direction';
 import { formatIban } from '@yedina/contract/iban';
 import type { Locale } from '@yedina/contract/locale';
 import { formatMoney } from '@yedina/contract/money';
-import type { Order } from '@yedina/contract/order';
+import type { Order, OrderEvent, OrderItem } from '@yedina/contract/order';
 import { formatPhone } from '@yedina/contract/phone';
 import { knownCarrier } from '@yedina/contract/shipment';
 import type { TFunction } from 'i18next';
@@ -28,6 +28,15 @@ export function describeNextStep(order: Order, t: TFunction, locale: Locale): st
   });
 }
 
+export function describeEvent({ kind, actor }: OrderEvent, t: TFunction): string {
+  return t(kind === 'cancelled' ? `orderEvents.cancelled_by_${actor}` : `orderEvents.${kind}`);
+}
+
+/** The one line of a sale in person is stored in its payer's language. */
+export function titleOf(item: OrderItem, { method }: Order, t: TFunction): string {
+  return method === 'qr' ? t('orders.inPerson') : item.title;
+}
+
 export function carrierName(carrier: string, t: TFunction): string {
   const known = knownCarrier(carrier);
   return known ? t(`orders.carrier_${known}`) : carrier;
@@ -46,7 +55,9 @@ export function describeOrder(order: Order, t: TFunction, locale: Locale): strin
       phrase(t(`refunds.status_${refund.status}`), formatMoney(refund.amountMillimes, locale)),
     ),
     order.party === 'buyer' && iban && phrase(t('money.iban'), leftToRight(formatIban(iban))),
-    ...order.items.map(({ qty, title }) => phrase(title, t('cart.quantityIs', { quantity: qty }))),
+    ...order.items.map((item) =>
+      phrase(titleOf(item, order, t), t('cart.quantityIs', { quantity: item.qty })),
+    ),
     phrase(t('money.total'), formatMoney(order.totalMillimes, locale)),
     carrier &&
       trackingNo &&

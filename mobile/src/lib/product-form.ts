@@ -1,9 +1,10 @@
 import { typedAmountSchema, typedCountSchema } from '@yedina/contract/fields';
 import type { Locale } from '@yedina/contract/locale';
 import { formatAmount } from '@yedina/contract/money';
-import { productDetailsSchema, type Product } from '@yedina/contract/product';
+import { productDetailsSchema, type Product, type ProductDetails } from '@yedina/contract/product';
 import { z } from 'zod';
-import type { Draft, DraftPhoto } from '../stores/drafts.store';
+import type { Draft, DraftPhoto, TypedProduct } from '../stores/drafts.store';
+import { changedFields } from './changed-fields';
 
 const { shape } = productDetailsSchema;
 
@@ -16,7 +17,7 @@ export const productFormSchema = z.object({
   description: shape.description,
 });
 
-const untouched = { isQueued: false, sentStocks: [], refusal: null };
+const untouched = { isQueued: false, tries: [], refusal: null };
 
 export function blankDraft(id: string): Draft {
   const typed = { photos: [], title: '', category: null, price: '', stock: '1', description: '' };
@@ -25,17 +26,22 @@ export function blankDraft(id: string): Draft {
 
 export function draftOf(product: Product, locale: Locale): Draft {
   const { id, title, category, priceMillimes, stock, description, photoKeys, status } = product;
+  const original = { title, category, priceMillimes, stock, description, photoKeys, status };
+  return { ...untouched, id, original, typed: asTyped(original, locale) };
+}
+
+export function editedFieldsOf({ original, typed }: Draft, locale: Locale): (keyof TypedProduct)[] {
+  const edits = original ? changedFields(asTyped(original, locale), typed) : {};
+  return Object.keys(edits) as (keyof TypedProduct)[];
+}
+
+function asTyped(product: ProductDetails, locale: Locale): TypedProduct {
   return {
-    ...untouched,
-    id,
-    original: { title, category, priceMillimes, stock, description, photoKeys, status },
-    typed: {
-      photos: photoKeys.map((key) => ({ id: key, key, fileName: null })),
-      title,
-      category,
-      price: formatAmount(priceMillimes, locale),
-      stock: String(stock),
-      description,
-    },
+    photos: product.photoKeys.map((key) => ({ id: key, key, fileName: null })),
+    title: product.title,
+    category: product.category,
+    price: formatAmount(product.priceMillimes, locale),
+    stock: String(product.stock),
+    description: product.description,
   };
 }

@@ -30,8 +30,10 @@ export function describeProject(project: Project, t: TFunction, locale: Locale):
   return sentences(
     project.title,
     describeProjectStep(project, t),
+    project.events.at(-1)?.note,
     project.status === 'in_progress' &&
       phrase(t('projects.progress'), t('common.percent', { percent: project.progressPercent })),
+    project.milestones.at(-1)?.note,
     t('projects.pieces', { count: quantity }),
     t('projects.dueOn', { day: formatDay(project.deadline, locale) }),
     project.isOverdue && t('projects.overdue'),

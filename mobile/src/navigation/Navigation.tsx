@@ -7,13 +7,13 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useQrChargeLinks } from '../hooks/qr-charges';
 import { BackgroundWork } from '../providers/BackgroundWork';
 import { useRuntime, useSession } from '../providers/runtime-context';
 import type { SessionState } from '../stores/session.store';
 import { useTheme } from '../theme/styles';
 import { fadeMilliseconds } from '../theme/theme';
 import { useTabNames } from './hooks';
+import { useQrChargeLinks } from './links';
 import type { Destination, Routes, TabName } from './routes';
 import { RootStack, screensAt, type Stage } from './screens';
 
@@ -45,6 +45,14 @@ function Navigator({ stage }: { stage: Stage }): ReactNode {
     container.dispatch(actionToOpen(destination, tabNames));
     session.setState({ destination: null });
   }, [isReady, isMember, destination, tabNames, container, session]);
+
+  // A guest is asked over the screens they were on, and can go back to them.
+  const isSigningIn = useSession(
+    (state) => state.isGuest && Boolean(state.destination ?? state.signInUnderWay),
+  );
+  useEffect(() => {
+    if (isReady && isSigningIn) container.navigate('Welcome');
+  }, [isReady, isSigningIn, container]);
 
   return (
     <NavigationContainer

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useEffect, useEffectEvent } from 'react';
 import { useRuntime, useSession } from '../providers/runtime-context';
+import { openSignedIn } from '../stores/session.store';
 import { tabsByRole, type Destination, type Routes, type TabName } from './routes';
 
 /** From a tab as well, since what a tab cannot do passes up to the stack around it. */
@@ -31,4 +32,13 @@ export function useReturnAfterRestart(destination: Destination): void {
     remember();
     return () => void session.setState({ destinationAfterRestart: null });
   }, [session]);
+}
+
+/** Names the screen to open after sign-in, should the session end while this one is open. */
+export function useReturnAfterExpiry(destination: Destination): void {
+  const { session } = useRuntime();
+  const remember = useEffectEvent(() => {
+    if (session.getState().hasExpired) openSignedIn(session, destination);
+  });
+  useEffect(() => () => remember(), []);
 }

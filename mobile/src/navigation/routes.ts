@@ -44,7 +44,7 @@ export type Routes = TabRoutes & {
 
   Cart: undefined;
   Checkout: undefined;
-  Placed: { orderIds: string[] };
+  Placed: { orderIds: string[]; wasUnanswered?: boolean };
   /** Pays these orders one after the other. */
   Payment: { orderIds: string[] };
   Order: { orderId: string };

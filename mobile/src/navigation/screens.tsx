@@ -43,9 +43,9 @@ const { Screen } = RootStack;
 export function screensAt(stage: Stage, tabNames: TabName[]): ReactNode {
   return (
     <>
-      {stage === 'welcome' && <Screen name="Welcome" component={WelcomeScreen} />}
       {stage === 'inside' && screensInside(tabNames)}
       {stage !== 'welcome' && <Screen name="RoleChoice" component={RoleChoiceScreen} />}
+      <Screen name="Welcome" component={WelcomeScreen} />
       <Screen name="Legal" component={LegalScreen} />
     </>
   );

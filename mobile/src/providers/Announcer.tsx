@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useIsOnline } from '../hooks/connection';
 import { useAnnouncement } from '../hooks/feedback';
-import { useIsOnline } from '../hooks/queries';
 import { useRuntime } from './runtime-context';
 
-const toastMilliseconds = 4000;
+const readingMilliseconds = (text: string): number => 3500 + 60 * text.length;
 
 /** Says once what every screen shows: confirmations, and the network going and coming back. */
 export function Announcer(): null {
@@ -15,7 +15,7 @@ export function Announcer(): null {
   useAnnouncement(shown.text);
   useEffect(() => {
     if (!shown.text) return;
-    const timer = setTimeout(() => toast.setState({ text: null }), toastMilliseconds);
+    const timer = setTimeout(() => toast.setState({ text: null }), readingMilliseconds(shown.text));
     return () => clearTimeout(timer);
   }, [shown, toast]);
 

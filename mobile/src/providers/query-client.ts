@@ -1,11 +1,13 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { failureKindOf } from '../services/call-failure';
+import type { QuerySubject } from '../storage/query-subjects';
 
 declare module '@tanstack/react-query' {
   interface Register {
+    queryKey: readonly [QuerySubject, ...unknown[]];
     mutationMeta: {
-      /** The only queries that a mutation outdates, by the first part of their keys. */
-      outdates?: string[];
+      /** The only queries that a mutation outdates. */
+      outdates?: QuerySubject[];
     };
   }
 }
@@ -26,7 +28,7 @@ export function createQueryClient(): QueryClient {
     mutationCache: new MutationCache({
       onSettled: (_answer, _error, _variables, _result, { meta }) => {
         void queryClient.invalidateQueries({
-          predicate: ({ queryKey: [subject] }) => meta?.outdates?.includes(String(subject)) ?? true,
+          predicate: ({ queryKey: [subject] }) => meta?.outdates?.includes(subject) ?? true,
         });
       },
     }),

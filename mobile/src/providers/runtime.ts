@@ -30,7 +30,9 @@ export interface Runtime {
   drafts: Stored<Drafts>;
   /** How far each draft's upload has got, from 0 to 1, while it runs. */
   uploads: StoreApi<Partial<Record<string, number>>>;
-  toast: StoreApi<{ text: string | null }>;
+  /** The draft in the form, which must not go up under the seller's fingers. */
+  openDraft: StoreApi<{ id?: string }>;
+  toast: StoreApi<{ text: string | null; isConfirmation?: boolean }>;
   voice: Voice;
 }
 
@@ -69,6 +71,7 @@ export async function openRuntime(device: Device, apiUrl: string): Promise<Runti
     cart,
     drafts,
     uploads: createStore(() => ({})),
+    openDraft: createStore(() => ({})),
     toast: createStore<{ text: string | null }>(() => ({ text: null })),
     voice: createVoice(device),
   };

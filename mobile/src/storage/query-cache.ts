@@ -5,34 +5,10 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../device/storage';
+import { browsingSubjects, ownSubjects } from './query-subjects';
 
 /** Raise it when an answer changes shape. The old cache is then dropped and fetched anew. */
 const cacheVersion = 1;
-
-/** By the first part of a query's key. When room runs out, browsing goes before the user's own. */
-const ownQueries = [
-  'orders',
-  'order',
-  'dashboard',
-  'own-products',
-  'payouts',
-  'refunds',
-  'projects',
-  'project',
-  'certificates',
-  'impact',
-  'inbox',
-  'health',
-];
-const browsingQueries = [
-  'catalogue',
-  'product',
-  'shop',
-  'reviews',
-  'favourites',
-  'favourite',
-  'legal',
-];
 
 /** Android cannot read back a value over about 2 MB, and a character takes up to 3 bytes. */
 const mostCharacters = 600_000;
@@ -70,7 +46,10 @@ export function queryCacheOptions(
 
 /** Whatever has data, even if its last refresh failed: that is when it is needed most. */
 function isWorthStoring({ queryKey: [subject], state }: Query): boolean {
-  return state.data !== undefined && [...ownQueries, ...browsingQueries].includes(String(subject));
+  return (
+    state.data !== undefined &&
+    [...ownSubjects, ...browsingSubjects].some((stored) => stored === subject)
+  );
 }
 
 function thatFit(queries: StoredQuery[]): StoredQuery[] {
@@ -92,7 +71,7 @@ function thatFit(queries: StoredQuery[]): StoredQuery[] {
 
 /** The user's own first. Then Home, without which no stored product could be reached. */
 function rank({ queryKey: [subject], queryHash }: StoredQuery): number {
-  if (ownQueries.includes(String(subject))) return 0;
+  if (ownSubjects.some((own) => own === subject)) return 0;
   return queryHash === hashKey(['catalogue', {}]) ? 1 : 2;
 }
 

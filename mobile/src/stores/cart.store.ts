@@ -10,6 +10,8 @@ export interface CartLine {
   title: string;
   photoKey: string | null;
   unitMillimes: number;
+  /** The price at which it was put in the cart. */
+  firstUnitMillimes: number;
   /** 0 as well for a product that is no longer on sale. */
   stock: number;
   shopId: string;
@@ -35,6 +37,7 @@ function lineOf(product: Product, qty: number): CartLine {
     title: product.title,
     photoKey: product.photoKeys[0] ?? null,
     unitMillimes: product.priceMillimes,
+    firstUnitMillimes: product.priceMillimes,
     stock: isListed(product) ? product.stock : 0,
     shopId: product.shopId,
     shopName: product.shop.name,
@@ -68,7 +71,9 @@ export function setQuantity(cart: Stored<Cart>, productId: string, qty: number):
 /** `product` is null when the server no longer shows it. */
 export function refreshLine(cart: Stored<Cart>, productId: string, product: Product | null): void {
   changeLine(cart, productId, (line) =>
-    product ? lineOf(product, line.qty) : { ...line, stock: 0 },
+    product
+      ? { ...lineOf(product, line.qty), firstUnitMillimes: line.firstUnitMillimes }
+      : { ...line, stock: 0 },
   );
 }
 

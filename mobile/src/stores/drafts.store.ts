@@ -30,8 +30,8 @@ export interface Draft {
   original: ProductDetails | null;
   /** The seller saved it, and it goes up by itself as soon as there is a network. */
   isQueued: boolean;
-  /** The stock sent with each try at creating it. */
-  sentStocks: number[];
+  /** What each try sent. Any of them may have reached the server and lost its answer. */
+  tries: ProductDetails[];
   /** Why the last upload was refused. */
   refusal: string | null;
 }
@@ -54,8 +54,9 @@ export async function changeDraft(
   }));
 }
 
+/** Takes the draft out of the queue, since it is unfinished again. */
 export function saveTyping(store: Stored<Drafts>, draft: Draft, typed: TypedProduct): Draft {
-  const saved = { ...(findDraft(store, draft.id) ?? draft), typed };
+  const saved = { ...(findDraft(store, draft.id) ?? draft), typed, isQueued: false };
   store.setState(({ drafts }) => ({
     drafts: [saved, ...drafts.filter(({ id }) => id !== draft.id)],
   }));

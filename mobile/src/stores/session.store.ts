@@ -11,6 +11,7 @@ export interface SessionState {
   isGuest: boolean;
   /** The server ended the last session, which Welcome explains. */
   hasExpired: boolean;
+  /** Until the server shows that the account is gone, or still there. */
   hasAskedDeletion: boolean;
   /** Whose cart and drafts are on this phone. It outlives a session that the server ended. */
   ownerId: string | null;
@@ -43,11 +44,11 @@ export async function openSession({ secrets }: Device): Promise<Stored<SessionSt
 }
 
 /** Opens a screen that needs an account, through Welcome if there is none yet. */
-export function openSignedIn(session: Stored<SessionState>, destination: Destination | null): void {
-  session.setState({ destination, isGuest: false });
+export function openSignedIn(session: Stored<SessionState>, destination: Destination): void {
+  session.setState({ destination });
 }
 
 /** Ignores an answer that arrives after its user has left. */
 export function refreshUser(session: Stored<SessionState>, user: User): void {
-  if (session.getState().user?.id === user.id) session.setState({ user });
+  if (session.getState().user?.id === user.id) session.setState({ user, hasAskedDeletion: false });
 }

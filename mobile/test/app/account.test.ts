@@ -34,6 +34,22 @@ describe('signing in', () => {
     expect(await findControl('Pay 52 dinars')).toBeOnTheScreen();
   });
 
+  test('from the cart can be turned back from, to the cart', async () => {
+    await launch(server);
+    await tap('Look around first', /^Couffin/, 'Add to cart', 'Checkout');
+    await expectText('Sign in to continue.');
+    await tap('Back');
+    expect(await findControl('Checkout')).toBeOnTheScreen();
+  });
+
+  test('with the wrong account first still leads on to checkout', async () => {
+    await launch(server);
+    await tap('Look around first', /^Couffin/, 'Add to cart', 'Checkout');
+    await tap('Continue with Facebook', 'Use another account');
+    await signUpAs('I buy for myself');
+    expect(await findControl('Pay 52 dinars')).toBeOnTheScreen();
+  });
+
   test('is finished by the return link if the app was killed meanwhile', async () => {
     const phone = await launch(server);
     phone.links.openSignIn.mockReturnValue(new Promise(() => {}));
@@ -72,6 +88,23 @@ describe('settings', () => {
     expect(await findControl('Large buttons')).toBeChecked();
   });
 
+  test('include the language, whatever the next phone’s own', async () => {
+    await launch(server, phoneOf('business'));
+    await tap('Français', 'Continuer avec Facebook', 'Commandes');
+
+    const englishPhone = await launch(server, phoneOf('business'));
+    englishPhone.login.browserLanguage = '';
+    await tap('Continue with Facebook');
+
+    expect(await findControl('Commandes')).toBeOnTheScreen();
+  });
+
+  test('let a shopper become an artisan', async () => {
+    await launchAs(await signUp(server, 'shopper'));
+    await tap('Settings', /^Account type/, 'I sell what I make', 'Continue');
+    await expectText('Open your shop');
+  });
+
   test('changed later are saved to the account', async () => {
     const user = await signUp(server, 'shopper');
     await launchAs(user);
@@ -81,19 +114,33 @@ describe('settings', () => {
 });
 
 describe('switching to Arabic and back', () => {
-  test('restarts once each way, and keeps the cart and the draft', async () => {
-    const phone = await launchAs(await verifiedSeller(server));
-    await tap('Visit the marketplace', /^Couffin/, 'Add to cart', 'Back', 'Back', 'Back');
-    await prepareProduct('Bol bleu');
-    await tap('Back', 'Settings');
-
+  async function switchThereAndBack(phone) {
+    await tap('Settings');
     await switchLanguage(server, phone, 'العربية');
     await tap('الإعدادات');
     await switchLanguage(server, phone, 'English');
+  }
 
-    await tap('Visit the marketplace', 'Cart, 1 item', 'Back', 'Back', 'Products');
-    await expectText('Bol bleu');
+  test('restarts once each way', async () => {
+    const phone = await launchAs(await signUp(server, 'shopper'));
+    await switchThereAndBack(phone);
     expect(phone.display.restart).toHaveBeenCalledTimes(2);
+  });
+
+  test('keeps the cart', async () => {
+    const phone = await launchAs(await signUp(server, 'shopper'));
+    await tap(/^Couffin/, 'Add to cart', 'Back', 'Back');
+    await switchThereAndBack(phone);
+    expect(await findControl('Cart, 1 item')).toBeOnTheScreen();
+  });
+
+  test('keeps a draft', async () => {
+    const phone = await launchAs(await verifiedSeller(server));
+    await prepareProduct('Bol bleu');
+    await tap('Back');
+    await switchThereAndBack(phone);
+    await tap('Products');
+    await expectText('Bol bleu');
   });
 
   test('does not restart again on a phone that refuses to mirror', async () => {
@@ -122,6 +169,17 @@ describe('a session that the server ends', () => {
     await loseSessionWithDraft('Google');
     await tap(/^Continue with Google/, 'Products');
     await expectText('Bol bleu');
+  });
+
+  test('is not taken for a deletion that was once tried and failed', async () => {
+    const user = await signUp(server, 'shopper');
+    await launchAs(user);
+    line.failOnce('DELETE /me', 'timeout');
+    await tap('Settings', 'Delete my data', 'Delete my account', 'Delete for good');
+    await line.untilQuiet();
+    await user.api.delete('/auth/session');
+    await tap('Not now', 'Back', 'Orders');
+    await expectText(/^Your session has ended/);
   });
 
   test('leaves no draft to the next user', async () => {

@@ -42,6 +42,14 @@ describe('the cart', () => {
     await expectText('97.000 TND');
   });
 
+  test('says that a price has changed since', async () => {
+    await tap(/^Tapis margoum/, 'Add to cart');
+    await line.untilQuiet();
+    await editProduct({ priceMillimes: 90_000 });
+    await tap('Checkout');
+    await expectText('The price of “Tapis margoum” has changed from 45.000 TND to 90.000 TND.');
+  });
+
   test('says which line has sold out since, and holds the checkout', async () => {
     await tap(/^Tapis margoum/, 'Add to cart', 'Back', 'Back');
     await editProduct({ stock: 0 });
@@ -57,6 +65,15 @@ describe('checkout', () => {
     await launch(server, phone);
     await tap('Cart, 1 item', 'Checkout');
     expect(await findField('Street and number')).toHaveDisplayValue('12 rue des Jasmins');
+  });
+
+  test('cannot be left while the order is on its way', async () => {
+    await reachCheckout();
+    line.failOnce('POST /orders', 'hang');
+    await tap('Pay 52 dinars');
+    await findControl('Pay 52 dinars', { busy: true });
+    await tap('Back');
+    await expectText('One moment, your order is being sent.');
   });
 
   test('names a mistyped phone number at its field', async () => {
@@ -98,6 +115,15 @@ describe('paying', () => {
     await reachCheckout();
     await tap('Pay 52 dinars', 'Gateway: confirm and never return');
     await expectText('Paid');
+  });
+
+  test('for a piece that has just sold out shows the refund', async () => {
+    await reachCheckout();
+    await tap('Pay 52 dinars');
+    await findControl('Gateway: confirm');
+    await editProduct({ stock: 0 });
+    await tap('Gateway: confirm');
+    await expectText('Refund due');
   });
 
   test('is not believed from the return link alone', async () => {
@@ -148,6 +174,16 @@ describe('a checkout ends with exactly one order a shop', () => {
     await orderThrough('after');
     await screen.findByRole('alert');
     await launch(server, phone);
+    await expectOneOrderEach();
+  });
+
+  test('when the answer is lost and the buyer then changes how to pay, and says so', async () => {
+    await orderThrough('after');
+    await screen.findByRole('alert');
+    line.fault = (request) => request.startsWith('GET /checkouts') && 'timeout';
+    phone.events.network.emit(true);
+    await tap('Online payment', 'Pay 62 dinars');
+    await expectText(/^Your order had gone through/);
     await expectOneOrderEach();
   });
 

@@ -62,6 +62,12 @@ describe('offline', () => {
     await expectOneDraftWithBothPhotos();
   });
 
+  test('a saved draft still goes up after it has been looked at', async () => {
+    await tap('Save as a draft', 'Bol bleu, Waiting to upload', 'Back');
+    await setAirplaneMode(phone, false);
+    await expectOneDraftWithBothPhotos();
+  });
+
   test('a draft whose photo file is gone stays, and asks for a new photo', async () => {
     await tap('Save as a draft');
     await expectText('Waiting to upload');
@@ -94,6 +100,18 @@ describe.each(['before', 'after'])('a connection dropped %s the server acts', (f
       expect(line.requests.filter((sent) => /^POST \/(media|products)/.test(sent))).toHaveLength(4);
     },
   );
+});
+
+test('a saved draft is tried again after a timeout', async () => {
+  line.failOnce('POST /products', 'timeout');
+  await tap('Save as a draft');
+  await expectOneDraftWithBothPhotos();
+});
+
+test('a published product is listed even if the list cannot be fetched', async () => {
+  line.fault = (request) => request === 'GET /me/products' && 'hang';
+  await tap('Publish');
+  expect(await findControl(/^Bol bleu.*For sale/)).toBeOnTheScreen();
 });
 
 test('photos that the server has cleared out meanwhile are sent again', async () => {

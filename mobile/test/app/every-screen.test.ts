@@ -41,6 +41,7 @@ beforeAll(async () => {
   people = { business, seller, moderator: await signUp(server, 'moderator') };
   cartLine = {
     ...delivered.items[0],
+    firstUnitMillimes: 40_000,
     stock: 4,
     shopId: seller.shop.id,
     shopName: 'Atelier Nour',

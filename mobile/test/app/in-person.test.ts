@@ -53,18 +53,34 @@ describe('the seller’s code', () => {
   });
 
   test('expires when it is cancelled', async () => {
-    await tap('Cancel this code');
+    await tap('Cancel this code', 'Confirm');
     await findControl('Show the code');
     expect(await readQrCharge(seller, charge)).toMatchObject({ status: 'expired' });
   });
 
+  test('cannot be left payable with nobody watching', async () => {
+    await tap('Back', 'Confirm');
+    await findControl('Show the code');
+    expect(await readQrCharge(seller, charge)).toMatchObject({ status: 'expired' });
+  });
+
+  test('once seen paid is not shown again at the next start', async () => {
+    await payOnline(payer, await scanQrCharge(payer, charge));
+    await expectText('Paid');
+    await line.untilQuiet();
+    await launch(server, phone);
+    await expectText('To do now');
+  });
+
   test('is a new one for the next customer who owes the same amount', async () => {
-    await tap('Back');
+    await payOnline(payer, await scanQrCharge(payer, charge));
+    await tap('New sale');
     expect((await showCode()).id).not.toBe(charge.id);
   });
 
   test('is no longer polled once the screen is left', async () => {
-    await tap('Back');
+    await tap('Back', 'Confirm');
+    await line.untilQuiet();
     line.reset();
     await new Promise((resolve) => setTimeout(resolve, 3500));
     expect(line.requests).not.toContain(`GET /qr-charges/${charge.id}`);
@@ -117,6 +133,21 @@ test('"Open in Yedina" leads from a cold start, through sign-in, to the payment'
     `yedina://qr/${(await openQrCharge(seller, 20_000)).id}`,
   );
   await launch(server, phone);
+  await signUpAs('I buy for myself');
+  expect(await findControl('Pay 20 dinars')).toBeOnTheScreen();
+});
+
+test('"Open in Yedina" leads to the payment while the app is running', async () => {
+  phone = await launchAs(payer);
+  phone.events.link.emit(`yedina://qr/${(await openQrCharge(seller, 20_000)).id}`);
+  expect(await findControl('Pay 20 dinars')).toBeOnTheScreen();
+});
+
+test('a payer whose session has ended comes back to the payment after signing in', async () => {
+  await scan(await launchAs(payer), (await openQrCharge(seller, 20_000)).link);
+  await line.untilQuiet();
+  await payer.api.delete('/auth/session');
+  await tap('Pay 20 dinars');
   await signUpAs('I buy for myself');
   expect(await findControl('Pay 20 dinars')).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ async function explain(words) {
 }
 
 describe('a moderator', () => {
-  test('sees a new IBAN beside the old one, and can refuse it', async () => {
+  test('refuses a new IBAN, which leaves the old one', async () => {
     const seller = await verifiedSeller(server);
     await seller.api.patch(`/shops/${seller.shop.id}`).send({ iban: '17000000000000000233' });
     await openDesk();
@@ -24,6 +24,7 @@ describe('a moderator', () => {
     await tap(/^Reject/);
     await explain('Not the association’s account');
     await expectText('All caught up');
+    expect((await seller.api.get(`/shops/${seller.shop.id}`)).body.iban).toBe(seller.shop.iban);
   });
 
   test('marks a payout sent', async () => {
@@ -58,6 +59,7 @@ describe('a moderator', () => {
     await openDesk();
     await tap('Reported reviews, 1', /^Hide the review/, 'Confirm');
     await expectText('All caught up');
+    expect((await seller.api.get(`/products/${product.id}/reviews`)).body.items).toEqual([]);
   });
 
   test('finds an order by its reference', async () => {

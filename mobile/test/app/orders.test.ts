@@ -1,14 +1,11 @@
-import { waitFor } from '@testing-library/react-native';
 import { act, readOrder } from '@yedina/dev/scenarios/orders';
-import { guest } from '@yedina/dev/scenarios/people';
 import { saleAt } from '@yedina/dev/scenarios/sales';
-import { runSweeps } from '@yedina/dev/scenarios/time';
-import { launchAs } from '../support/app';
+import { launchAs, letAMinutePass, setAirplaneMode } from '../support/app';
 import { openOrder } from '../support/journeys';
 import { line } from '../support/network';
-import { createEvent, createPhone } from '../support/phone';
+import { createPhone } from '../support/phone';
 import { startServer } from '../support/server';
-import { expectText, fill, findControl, tap } from '../support/user';
+import { expectText, fill, findField, tap } from '../support/user';
 
 const server = startServer();
 
@@ -19,12 +16,32 @@ async function openAs(person) {
 }
 
 describe('a seller', () => {
-  test('accepts an order and ships it with a tracking number', async () => {
+  test('accepts an order', async () => {
     await openAs((await saleAt(server, 'paid')).seller);
-    await tap('Accept the order', 'Confirm', 'Mark as shipped', 'Aramex');
+    await tap('Accept the order', 'Confirm');
+    await expectText('Accepted by the shop');
+  });
+
+  test('ships an order with a tracking number', async () => {
+    await openAs((await saleAt(server, 'accepted')).seller);
+    await tap('Mark as shipped', 'Aramex');
     await fill({ 'Tracking number': '123 456 7890' });
     await tap('Confirm');
     await expectText('1234567890');
+  });
+
+  test('is told when the order has moved on behind the dialog', async () => {
+    const { buyer, seller, order } = await saleAt(server, 'awaiting_payment', {
+      method: 'transfer',
+    });
+    await openAs(seller);
+    await tap('Confirm the transfer');
+    await line.untilQuiet();
+    await act(buyer, order, 'cancel');
+    const { body } = await seller.api.post(`/orders/${order.id}/confirm-transfer`);
+    await tap('Confirm');
+    await expectText('Cancelled');
+    await expectText(body.error.message);
   });
 
   test('has the amount and reference read back before confirming a transfer', async () => {
@@ -52,6 +69,35 @@ describe('a buyer', () => {
     expect(phone.links.openOutside).toHaveBeenCalledWith(
       expect.stringContaining('ItemId=EE123456785TN'),
     );
+  });
+
+  test('reports a problem', async () => {
+    await openAs((await saleAt(server, 'shipped')).buyer);
+    await tap('Report a problem');
+    await fill({ Explanation: 'Nothing came' });
+    await tap('Confirm');
+    await expectText(/^Problem reported/);
+  });
+
+  test('is warned before a dialog drops what was typed', async () => {
+    await openAs((await saleAt(server, 'shipped')).buyer);
+    await tap('Report a problem');
+    await fill({ Explanation: 'Nothing came' });
+    await tap('Not now');
+    await expectText('What you entered will be lost.');
+    expect(await findField('Explanation')).toHaveDisplayValue('Nothing came');
+  });
+
+  test('offline, is not asked to pay for an order that the list shows cancelled', async () => {
+    const { buyer, order } = await saleAt(server, 'awaiting_payment', { method: 'transfer' });
+    const phone = await openAs(buyer);
+    await act(buyer, order, 'cancel');
+    letAMinutePass();
+    await tap('Back');
+    await expectText('Cancelled');
+    await setAirplaneMode(phone, true);
+    await tap(/^Tapis margoum/);
+    await expectText(/^This order is cancelled/);
   });
 
   test.each([
@@ -99,44 +145,4 @@ test('a ready phrase is read by each side in its own language', async () => {
   await launchAs(buyer, frenchPhone);
   await tap('Commandes', /^Tapis margoum/);
   await expectText('Merci de m’écrire au lieu d’appeler.');
-});
-
-describe('the inbox', () => {
-  test('counts what is unread, and opens an item’s order', async () => {
-    await launchAs((await saleAt(server, 'shipped')).buyer);
-    await tap('Inbox, 3 unread', /^New, Order .* is on its way/);
-    await expectText('Parcel shipped');
-    await tap('Back', 'Back');
-    expect(await findControl('Inbox, 2 unread')).toBeOnTheScreen();
-  });
-
-  test('is pointed to when the phone refuses notifications', async () => {
-    const phone = await launchAs((await saleAt(server, 'paid')).buyer);
-    phone.alerts.requestPermission.mockResolvedValue(false);
-    await tap('Settings', 'Notifications');
-    await expectText(/everything reaches your inbox/);
-    expect(await findControl('Notifications')).not.toBeChecked();
-  });
-
-  test('raises one alert for news that comes both by push and by polling', async () => {
-    const { buyer, seller, order } = await saleAt(server, 'paid');
-    const messages = createEvent();
-    const phone = await launchAs(
-      buyer,
-      Object.assign(createPhone(), { push: { register: jest.fn(), onMessage: messages.listen } }),
-    );
-    await tap('Settings', 'Notifications');
-    await waitFor(() => expect(phone.push.register).toHaveBeenCalled());
-    await line.untilQuiet();
-
-    await act(seller, order, 'accept');
-    await runSweeps(server);
-    (
-      await guest(server).post(`/dev/push/${phone.push.register.mock.calls[0][0]}/collect`)
-    ).body.forEach(messages.emit);
-
-    await tap('Home');
-    await findControl('Inbox, 2 unread');
-    expect(phone.alerts.show.mock.calls).toMatchObject([[{ kind: 'order_accepted' }]]);
-  });
 });

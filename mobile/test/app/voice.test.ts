@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { signUp } from '@yedina/dev/scenarios/people';
-import { addProduct, verifiedSeller } from '@yedina/dev/scenarios/shops';
-import { launchAs, setAirplaneMode } from '../support/app';
+import { namedBusiness, sendProject } from '@yedina/dev/scenarios/projects';
+import { addProduct, ruleOnShop, verifiedSeller } from '@yedina/dev/scenarios/shops';
+import { launch, launchAs, letAMinutePass, setAirplaneMode, untilCached } from '../support/app';
 import { reachCheckout } from '../support/journeys';
 import { startServer } from '../support/server';
 import { expectText, fill, findControl, findField, tap } from '../support/user';
@@ -59,6 +60,35 @@ describe('read-aloud', () => {
       phone.speech.speak,
       expect.stringMatching(/^This phone has no Arabic voice/),
       'en-GB',
+    );
+  });
+});
+
+describe('the dashboard, read automatically,', () => {
+  let seller;
+  beforeEach(async () => {
+    seller = await verifiedSeller(server);
+    phone = await launchAs(seller);
+    await untilCached(phone, 'ordersToAnswer');
+    await tap('Settings', 'Read aloud automatically');
+  });
+
+  async function firstWordsAfterRestart(count) {
+    letAMinutePass();
+    await launch(server, phone);
+    await waitFor(() => expect(phone.speech.speak.mock.calls.length).toBeGreaterThanOrEqual(count));
+    return phone.speech.speak.mock.calls.slice(0, count).map(([text]) => text.split('.')[0]);
+  }
+
+  test('tells today’s news and not the stored ones', async () => {
+    await sendProject(await namedBusiness(server), seller);
+    expect(await firstWordsAfterRestart(1)).toEqual(['Open projects, 1']);
+  });
+
+  test('tells of a suspension as well as the rest', async () => {
+    await ruleOnShop(seller, 'suspend', 'Complaints');
+    expect(await firstWordsAfterRestart(2)).toEqual(
+      expect.arrayContaining(['Shop suspended', 'Nothing to do for now']),
     );
   });
 });

@@ -40,6 +40,9 @@ test('a screen that waits for the server fills by itself when it is back', async
 });
 
 test('the app starts when its stored cache cannot be read', async () => {
+  // The cache library logs the failure that this test provokes.
+  for (const level of ['error', 'warn'])
+    jest.spyOn(console, level).mockImplementationOnce(() => {});
   phone.storage.values.set('cache', 'x'.repeat(2_000_001));
   await launch(server, phone);
   expect(await findControl(/^Tapis margoum/)).toBeOnTheScreen();

@@ -13,7 +13,15 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
+const trueNow = Date.now;
+
+/** By the phone's clock, so that what it has stored counts as old. */
+export function letAMinutePass() {
+  Date.now = () => trueNow() + 60_000;
+}
+
 beforeEach(() => {
+  Date.now = trueNow;
   line.reset();
   // Answers from a real server arrive when they like, not inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -149,8 +149,12 @@ function createCamera(scan) {
   };
 }
 
-export async function answerLoginPage(url, login) {
-  const { headers } = await supertest(url).post('').type('form').send(login);
+export async function answerLoginPage(url, { browserLanguage = 'en', ...login }) {
+  const { headers } = await supertest(url)
+    .post('')
+    .set('Accept-Language', browserLanguage)
+    .type('form')
+    .send(login);
   return appLinkAt(headers.location);
 }
 

@@ -11,7 +11,8 @@ import type { DraftPhoto } from '../../stores/drafts.store';
 import { Button } from '../controls/Button';
 import { FramingButtons } from '../controls/FramingButtons';
 import { IconButton } from '../controls/IconButton';
-import { Body, Footer } from '../layout/Screen';
+import { Body } from '../layout/Body';
+import { Footer } from '../layout/Screen';
 import { Notice } from '../states/Notice';
 import { usePhotoWindow } from './photo-window';
 

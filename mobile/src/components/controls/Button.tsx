@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useIsOnline } from '../../hooks/queries';
+import { useIsOnline } from '../../hooks/connection';
 import type { Tone } from '../../theme/colours';
 import { themedStyles, useTheme } from '../../theme/styles';
 import { radius } from '../../theme/theme';

@@ -45,6 +45,7 @@ export function Tappable({
 }: TappableProps): ReactNode {
   const { device, toast } = useRuntime();
   const { target } = useTheme();
+  const spoken = useSpokenForm();
   const lastUsedRef = use(FocusMemory);
   const view = useRef<HostInstance>(null);
   const shrinkage = useReducedMotion() ? 0 : 0.04;
@@ -67,9 +68,9 @@ export function Tappable({
       {...pressable}
       ref={view}
       role={role}
-      aria-label={useSpokenForm()(label)}
+      aria-label={spoken(label)}
       accessibilityLanguage={useLanguageOf(label)}
-      accessibilityHint={hint}
+      accessibilityHint={hint && spoken(hint)}
       disabled={isDisabled}
       onPress={press}
       onPressIn={() => pressure.set(withSpring(1))}

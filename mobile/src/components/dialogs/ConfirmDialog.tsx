@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useConfirmation } from '../../hooks/feedback';
+import { useTranslation } from 'react-i18next';
+import { useConfirmation, useTelling } from '../../hooks/feedback';
+import { describeFailure } from '../../lib/describe-failure';
+import { refusalCodeOf } from '../../services/call-failure';
 import { Button } from '../controls/Button';
-import { FailureNotice } from '../states/Notice';
+import { FailureNotice, Notice } from '../states/Notice';
 import { Text } from '../text/Text';
 import { Dialog } from './Dialog';
 
@@ -12,6 +15,8 @@ export interface ConfirmDialogProps {
   confirmLabel: string;
   isDestructive?: boolean;
   worksOffline?: boolean;
+  /** Closing would lose it, and so has to be asked for twice. */
+  hasTyping?: boolean;
   /** Shown once it has worked. */
   doneText?: string;
   /** Giving `false` keeps the dialog open, as does a failure, which is shown in it. */
@@ -20,18 +25,25 @@ export interface ConfirmDialogProps {
   children?: ReactNode;
 }
 
+/** Someone else has acted meanwhile. The refresh that follows takes the dialog's button away. */
+const overtaken = ['wrong_status', 'already_sent', 'already_decided', 'shop_moved_on'];
+
 export function ConfirmDialog({
   title,
   message,
   confirmLabel,
   isDestructive,
   worksOffline,
+  hasTyping,
   doneText,
   onConfirm,
   onClose,
   children,
 }: ConfirmDialogProps): ReactNode {
+  const { t } = useTranslation();
   const showDone = useConfirmation();
+  const tell = useTelling();
+  const [isLeaving, setIsLeaving] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<unknown>(null);
 
@@ -43,14 +55,24 @@ export function ConfirmDialog({
       if (doneText) showDone(doneText);
       onClose();
     } catch (error) {
-      setFailure(error);
+      if (overtaken.includes(refusalCodeOf(error) ?? '')) {
+        tell(describeFailure(error, t));
+        onClose();
+      } else setFailure(error);
     } finally {
       setIsBusy(false);
     }
   }
 
+  function close(): void {
+    // The request would go on, with nowhere to show its failure.
+    if (isBusy) return;
+    if (hasTyping && !isLeaving) setIsLeaving(true);
+    else onClose();
+  }
+
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} closeLabel={isLeaving ? t('common.leave') : undefined} onClose={close}>
       {message && <Text>{message}</Text>}
       {children}
       <FailureNotice error={failure} />
@@ -61,6 +83,11 @@ export function ConfirmDialog({
         isBusy={isBusy}
         needsNetwork={!worksOffline}
       />
+      {isLeaving && (
+        <Notice tone="warning" isAnnounced>
+          {t('common.leaveMessage')}
+        </Notice>
+      )}
     </Dialog>
   );
 }

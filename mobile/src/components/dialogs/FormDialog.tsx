@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useCheckedForm } from '../../hooks/forms';
 import { TextField, type TextFieldLook } from '../fields/TextField';
@@ -27,7 +27,13 @@ export function FormDialog<Typed extends FieldValues, Checked>({
     return isSubmitted;
   }
 
-  return <ConfirmDialog {...dialog} onConfirm={submitIfValid} />;
+  return (
+    <ConfirmDialog
+      {...dialog}
+      hasTyping={useFormState({ control: form.control }).isDirty}
+      onConfirm={submitIfValid}
+    />
+  );
 }
 
 export interface AskDialogProps<Answer> extends Omit<ConfirmDialogProps, 'onConfirm'> {

@@ -1,8 +1,9 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import type { HostInstance } from 'react-native';
 import { useAnnouncement } from '../../hooks/feedback';
 import { phrase } from '../../lib/sentences';
 import { useDevice } from '../../providers/runtime-context';
+import { ScrollIntoView } from '../layout/Body';
 import { Row, Stack } from '../layout/Stack';
 import { Icon } from '../pictures/Icon';
 import { Text } from '../text/Text';
@@ -15,7 +16,7 @@ interface FieldFrameProps {
   label: string;
   help?: string;
   error?: string;
-  /** For a form to send a screen reader here, when this is its first error. */
+  /** For a form to bring the user here, when this is its first error. */
   ref?: Ref<Focusable>;
   children: ReactNode;
 }
@@ -23,8 +24,13 @@ interface FieldFrameProps {
 export function FieldFrame({ label, help, error, ref, children }: FieldFrameProps): ReactNode {
   const { screenReader } = useDevice();
   const labelView = useRef<HostInstance>(null);
+  const scrollIntoView = use(ScrollIntoView);
   useImperativeHandle(ref, () => ({
-    focus: () => labelView.current && screenReader.focus(labelView.current),
+    focus() {
+      if (!labelView.current) return;
+      scrollIntoView?.(labelView.current);
+      screenReader.focus(labelView.current);
+    },
   }));
   useAnnouncement(error && phrase(label, error));
 

@@ -3,7 +3,7 @@ import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useDictation, type Dictating } from '../../hooks/dictation';
-import { useLanguageOf } from '../../hooks/feedback';
+import { useLanguageOf, useSpokenForm } from '../../hooks/feedback';
 import { phrase } from '../../lib/sentences';
 import { useDevice } from '../../providers/runtime-context';
 import { themedStyles, useTheme } from '../../theme/styles';
@@ -76,7 +76,9 @@ export function Input({
           aria-label={label}
           accessibilityLanguage={useLanguageOf(label)}
           // Once a box holds text, TalkBack reads that in place of its label.
-          accessibilityHint={phrase(Platform.OS === 'android' && value && label, error)}
+          accessibilityHint={useSpokenForm()(
+            phrase(Platform.OS === 'android' && value && label, error),
+          )}
           value={value}
           onChangeText={onChange}
           onFocus={() => setHasFocus(true)}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { HostInstance } from 'react-native';
 import { themedStyles } from '../../theme/styles';
 import { pageMargin } from '../../theme/theme';
 import { IconButton } from '../controls/IconButton';
@@ -10,16 +11,18 @@ interface HeaderProps {
   title: string;
   onBack?: () => void;
   actions?: ReactNode;
+  /** To its title. */
+  ref?: Ref<HostInstance>;
 }
 
-export function Header({ title, onBack, actions }: HeaderProps): ReactNode {
+export function Header({ title, onBack, actions, ref }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Row gap={0} style={[styles.header, !onBack && { paddingStart: pageMargin }]}>
       {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       <Stack grows>
-        <Text variant={onBack ? 'heading' : 'title'} isHeading lines={2}>
+        <Text ref={ref} variant={onBack ? 'heading' : 'title'} isHeading lines={2}>
           {title}
         </Text>
       </Stack>

@@ -7,6 +7,7 @@ import type { PagedQuery } from '../../hooks/queries';
 import { cardGap, pageMargin } from '../../theme/theme';
 import { Button } from '../controls/Button';
 import { NoData, RefreshFailure } from '../states/Loaded';
+import { FailureNotice } from '../states/Notice';
 import type { SkeletonShape } from '../states/Skeleton';
 import { Stack } from './Stack';
 
@@ -66,6 +67,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={
         query.hasNextPage ? (
           <View style={styles.cell}>
+            <FailureNotice error={query.isFetchNextPageError && query.error} />
             <Button
               kind="quiet"
               label={t('common.showMore')}

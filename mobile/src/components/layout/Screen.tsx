@@ -1,12 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type HostInstance } from 'react-native';
+import { ScrollView, View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePullToRefresh } from '../../hooks/pull-to-refresh';
+import { IsInView } from '../../hooks/feedback';
 import { useDevice } from '../../providers/runtime-context';
 import { themedStyles } from '../../theme/styles';
-import { cardGap, pageMargin } from '../../theme/theme';
+import { pageMargin } from '../../theme/theme';
 import { OfflineStrip } from '../states/OfflineStrip';
 import { Toast } from '../states/Toast';
 import { FocusMemory, focusSoon } from './focus-memory';
@@ -33,8 +33,9 @@ export function Screen({ title, actions, children }: ScreenProps): ReactNode {
   const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
   const lastUsed = useRef<HostInstance>(null);
+  const heading = useRef<HostInstance>(null);
   useEffect(
-    () => (isFocused && lastUsed.current ? focusSoon(screenReader, lastUsed) : undefined),
+    () => (isFocused ? focusSoon(screenReader, lastUsed.current ? lastUsed : heading) : undefined),
     [isFocused, screenReader],
   );
 
@@ -43,6 +44,7 @@ export function Screen({ title, actions, children }: ScreenProps): ReactNode {
       <View style={[styles.screen, !isTab && { paddingBottom: bottom }]}>
         {title && (
           <Header
+            ref={heading}
             title={title}
             actions={actions}
             onBack={!isTab && navigation.canGoBack() ? navigation.goBack : undefined}
@@ -50,34 +52,13 @@ export function Screen({ title, actions, children }: ScreenProps): ReactNode {
         )}
         <OfflineStrip />
         <View style={styles.screen}>
-          <ReportFooterHeight value={setFooterHeight}>{children}</ReportFooterHeight>
+          <IsInView value={isFocused}>
+            <ReportFooterHeight value={setFooterHeight}>{children}</ReportFooterHeight>
+          </IsInView>
           {isFocused && <Toast footerHeight={footerHeight} />}
         </View>
       </View>
     </FocusMemory>
-  );
-}
-
-interface BodyProps {
-  children?: ReactNode;
-  /** Shown edge to edge, above the rest. */
-  cover?: ReactNode;
-  onRefresh?: () => Promise<unknown>;
-}
-
-/** A screen's scrolling stack of cards. */
-export function Body({ children, cover, onRefresh }: BodyProps): ReactNode {
-  const styles = useStyles();
-  const pull = usePullToRefresh(onRefresh);
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scrolled}
-      refreshControl={onRefresh && <RefreshControl {...pull} />}
-    >
-      {cover}
-      {children && <View style={styles.body}>{children}</View>}
-    </ScrollView>
   );
 }
 
@@ -102,8 +83,6 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = themedStyles(({ colours, borderWidth }) => ({
   screen: { flex: 1, backgroundColor: colours.page },
-  scrolled: { flexGrow: 1, justifyContent: 'center' },
-  body: { flexGrow: 1, gap: cardGap, padding: pageMargin, paddingBottom: 24 },
   footer: {
     flexGrow: 0,
     flexShrink: 0,

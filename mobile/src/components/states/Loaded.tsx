@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../lib/describe-failure';
 import { refusalCodeOf } from '../../services/call-failure';
 import { pageMargin } from '../../theme/theme';
 import { Button } from '../controls/Button';
-import { Body } from '../layout/Screen';
+import { Body } from '../layout/Body';
 import { Stack } from '../layout/Stack';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -23,6 +23,8 @@ export function isGone(query: QueryState): boolean {
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
   skeleton?: SkeletonShape;
+  /** For a form, which would otherwise start from a stored copy that is about to be replaced. */
+  waitsForRefresh?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -30,9 +32,13 @@ interface LoadedProps<Data> {
 export function Loaded<Data>({
   query,
   skeleton = 'cards',
+  waitsForRefresh = false,
   children,
 }: LoadedProps<Data>): ReactNode {
-  if (query.data === undefined || isGone(query)) {
+  const [isWaiting, setIsWaiting] = useState(waitsForRefresh);
+  if (isWaiting && !query.isFetching) setIsWaiting(false);
+
+  if (query.data === undefined || isWaiting || isGone(query)) {
     return (
       <Body>
         <NoData query={query} skeleton={skeleton} />

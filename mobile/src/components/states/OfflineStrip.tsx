@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/queries';
+import { useIsOnline } from '../../hooks/connection';
 import { themedStyles } from '../../theme/styles';
 import { pageMargin } from '../../theme/theme';
 import { Row } from '../layout/Stack';

@@ -4,7 +4,7 @@ import type { Destination } from '../../navigation/routes';
 import { useRuntime } from '../../providers/runtime-context';
 import { openSignedIn } from '../../stores/session.store';
 import { Button } from '../controls/Button';
-import { Body } from '../layout/Screen';
+import { Body } from '../layout/Body';
 import { EmptyState } from './EmptyState';
 
 /** What a guest sees in place of a screen that needs an account. */

@@ -7,14 +7,14 @@ import { Row } from '../layout/Stack';
 import { Icon } from '../pictures/Icon';
 import { Text } from '../text/Text';
 
-/** Shows the latest confirmation. `Announcer` says it and ends it. */
+/** Shows the latest confirmation or news. `Announcer` says it and ends it. */
 export function Toast({ footerHeight }: { footerHeight: number }): ReactNode {
-  const { text } = useStore(useRuntime().toast);
+  const { text, isConfirmation } = useStore(useRuntime().toast);
   const styles = useStyles();
   if (!text) return null;
   return (
     <Row gap={8} style={[styles.toast, { bottom: footerHeight + 12 }]}>
-      <Icon name="check-circle" tone="inverse" size={20} />
+      <Icon name={isConfirmation ? 'check-circle' : 'info'} tone="inverse" size={20} />
       <Text variant="strong" tone="inverse">
         {text}
       </Text>

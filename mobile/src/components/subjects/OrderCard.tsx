@@ -4,6 +4,7 @@ import type { Order } from '@yedina/contract/order';
 import type { OrderStatus } from '@yedina/contract/order-moves';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { titleOf } from '../../lib/order-words';
 import { phrase } from '../../lib/sentences';
 import { useStack } from '../../navigation/hooks';
 import { useLocale } from '../../providers/runtime-context';
@@ -33,10 +34,8 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
   const locale = useLocale();
   const stack = useStack();
   const [first, ...others] = order.items;
-  const contents =
-    others.length > 0
-      ? t('orders.andMore', { title: first?.title ?? '', more: others.length })
-      : (first?.title ?? '');
+  const title = first ? titleOf(first, order, t) : '';
+  const contents = others.length > 0 ? t('orders.andMore', { title, more: others.length }) : title;
   const otherSide = order.party === 'seller' ? order.address?.name : order.shopName;
   const name = t('orders.numbered', { reference: order.reference });
   const total = formatMoney(order.totalMillimes, locale);

@@ -62,4 +62,9 @@ export const cart = {
     en: 'Each shop ships its own parcel, so there is one order and one payment per shop.',
   },
   checkOut: { fr: 'Commander', ar: 'إتمام الطلب', en: 'Checkout' },
+  priceChanged: {
+    fr: 'Le prix de « {{title}} » est passé de {{before, money}} à {{now, money}}.',
+    ar: 'تغيّر سعر «{{title}}» من {{before, money}} إلى {{now, money}}.',
+    en: 'The price of “{{title}}” has changed from {{before, money}} to {{now, money}}.',
+  },
 } as const satisfies Texts;

@@ -56,4 +56,14 @@ export const checkout = {
     en: 'We cannot check just now. If you paid, the order will update by itself.',
   },
   payLater: { fr: 'Payer plus tard', ar: 'الدفع لاحقا', en: 'Pay later' },
+  wentThrough: {
+    fr: 'Votre commande était passée avant la coupure. La voici. Aucune autre n’a été créée.',
+    ar: 'سُجِّل طلبك قبل انقطاع الاتصال، وهذا هو. لم يُسجَّل طلب آخر.',
+    en: 'Your order had gone through before the connection failed. Here it is. No other was made.',
+  },
+  underWay: {
+    fr: 'Un instant, votre commande est en cours d’envoi.',
+    ar: 'لحظة، جارٍ إرسال طلبك.',
+    en: 'One moment, your order is being sent.',
+  },
 } as const satisfies Texts;

@@ -87,4 +87,5 @@ export const orders = {
     ar: 'تتبّع الطرد',
     en: 'Track the parcel',
   },
+  inPerson: { fr: 'Paiement sur place', ar: 'دفع على عين المكان', en: 'In-person payment' },
 } as const satisfies Texts;

@@ -78,4 +78,9 @@ export const products = {
     ar: 'إن انقطع الاتصال فلن يضيع شيء.',
     en: 'If the connection drops, nothing is lost.',
   },
+  earlierEdits: {
+    fr: 'Des modifications de la dernière fois seront aussi enregistrées : {{fields}}. Vérifiez-les.',
+    ar: 'ستُحفظ أيضا تعديلات من المرة السابقة: {{fields}}. يُرجى التثبت منها.',
+    en: 'Changes from last time will be saved too: {{fields}}. Check them.',
+  },
 } as const satisfies Texts;

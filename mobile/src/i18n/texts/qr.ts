@@ -104,4 +104,9 @@ export const qr = {
     ar: 'يجب أن تفعّل يدينا الدفع الإلكتروني أولا. يبقى الطلب بالتحويل البنكي متاحا.',
     en: 'Yedina has to turn on online payment first. Orders by bank transfer still work.',
   },
+  cancelMessage: {
+    fr: 'Il ne pourra plus être payé. Si l’acheteur est en train de payer, attendez.',
+    ar: 'لن يمكن الدفع به بعد ذلك. إن كان المشتري يدفع الآن، فيُرجى الانتظار.',
+    en: 'It can then no longer be paid. If the buyer is paying now, wait.',
+  },
 } as const satisfies Texts;

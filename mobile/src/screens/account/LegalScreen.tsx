@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReadAloud } from '../../components/controls/ReadAloud';
+import { Body } from '../../components/layout/Body';
 import { Card } from '../../components/layout/Card';
-import { Body, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { Loaded } from '../../components/states/Loaded';
 import { Text } from '../../components/text/Text';
 import { useLegalDocument } from '../../hooks/privacy';

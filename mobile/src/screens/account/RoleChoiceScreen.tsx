@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { ReadAloud } from '../../components/controls/ReadAloud';
 import { OptionRow } from '../../components/controls/rows';
-import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { Body } from '../../components/layout/Body';
+import { Footer, Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
 import type { IconName } from '../../components/pictures/Icon';
 import { FailureNotice } from '../../components/states/Notice';
 import { Text } from '../../components/text/Text';
-import { signOut } from '../../flows/account';
+import { changeAccount } from '../../flows/account';
 import { useChangeMe } from '../../hooks/account';
 import { sentences } from '../../lib/sentences';
 import type { ScreenProps } from '../../navigation/routes';
@@ -60,7 +61,7 @@ export function RoleChoiceScreen({ navigation }: ScreenProps<'RoleChoice'>): Rea
           <Button
             kind="quiet"
             label={t('account.useAnother')}
-            onPress={() => void signOut(runtime)}
+            onPress={() => void changeAccount(runtime)}
           />
         )}
       </Body>

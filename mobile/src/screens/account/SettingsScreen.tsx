@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { SwitchRow } from '../../components/controls/rows';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { DialogButton } from '../../components/dialogs/DialogButton';
+import { Body } from '../../components/layout/Body';
 import { Card } from '../../components/layout/Card';
-import { Body, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { Notice } from '../../components/states/Notice';
+import { NotificationsCard } from '../../components/subjects/NotificationsCard';
 import { Text } from '../../components/text/Text';
 import { signOut } from '../../flows/account';
-import { useDeviceTask } from '../../hooks/device-task';
 import { useDrafts } from '../../hooks/drafts';
-import { useRuntime, useSettings, useUser } from '../../providers/runtime-context';
+import { useRuntime, useUser } from '../../providers/runtime-context';
 import { openSignedIn } from '../../stores/session.store';
 import { AccessibilityCard, LanguageChips } from './preferences';
 import { PrivacyCard } from './PrivacyCard';
@@ -48,43 +48,8 @@ function GuestCard(): ReactNode {
       <Button
         icon="log-in"
         label={t('account.signIn')}
-        onPress={() => openSignedIn(session, null)}
+        onPress={() => openSignedIn(session, { name: 'Settings' })}
       />
-    </Card>
-  );
-}
-
-function NotificationsCard(): ReactNode {
-  const { t } = useTranslation();
-  const { settings, device } = useRuntime();
-  const isOn = useSettings((all) => all.notifications);
-  const switching = useDeviceTask(async (isWanted: boolean) => {
-    const notifications = isWanted && (await device.alerts.requestPermission(t('inbox.title')));
-    settings.setState({ notifications });
-    return { isDenied: isWanted && !notifications };
-  });
-
-  return (
-    <Card>
-      <SwitchRow
-        icon="bell"
-        label={t('settings.notifications')}
-        detail={t('settings.notificationsDetail')}
-        isOn={isOn}
-        onChange={switching.mutate}
-      />
-      {switching.data?.isDenied && (
-        <>
-          <Notice tone="warning" isAnnounced>
-            {t('settings.notificationsDenied')}
-          </Notice>
-          <Button
-            kind="plain"
-            label={t('common.openPhoneSettings')}
-            onPress={() => void device.links.openPhoneSettings()}
-          />
-        </>
-      )}
     </Card>
   );
 }

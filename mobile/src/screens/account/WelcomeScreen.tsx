@@ -1,22 +1,34 @@
 import { providers } from '@yedina/contract/auth';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { Body, Screen } from '../../components/layout/Screen';
+import { Body } from '../../components/layout/Body';
+import { Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
 import { Mark } from '../../components/pictures/Mark';
 import { FailureNotice, Notice } from '../../components/states/Notice';
 import { Text } from '../../components/text/Text';
 import { useSignIn } from '../../hooks/account';
+import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime, useSession, useSettings } from '../../providers/runtime-context';
 import { AccessibilityCard, LanguageChips } from './preferences';
 import { PrivacyCard } from './PrivacyCard';
 
-export function WelcomeScreen(): ReactNode {
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
+  const isGuest = useSession((state) => state.isGuest);
+  useEffect(
+    () =>
+      navigation.addListener(
+        'beforeRemove',
+        () => void session.setState({ destination: null, signInUnderWay: null }),
+      ),
+    [navigation, session],
+  );
+
   return (
-    <Screen>
+    <Screen title={isGuest ? t('account.signIn') : undefined}>
       <Body>
         <Stack isCentred gap={8} style={{ paddingTop: 16, paddingBottom: 4 }}>
           <Mark width={68} />
@@ -29,11 +41,20 @@ export function WelcomeScreen(): ReactNode {
         </Stack>
         <LanguageChips layout="centre" />
         <SignInButtons />
-        <Button
-          kind="quiet"
-          label={t('account.lookAround')}
-          onPress={() => session.setState({ isGuest: true, hasExpired: false, destination: null })}
-        />
+        {!isGuest && (
+          <Button
+            kind="quiet"
+            label={t('account.lookAround')}
+            onPress={() =>
+              session.setState({
+                isGuest: true,
+                hasExpired: false,
+                destination: null,
+                signInUnderWay: null,
+              })
+            }
+          />
+        )}
         <AccessibilityCard />
         <PrivacyCard />
       </Body>

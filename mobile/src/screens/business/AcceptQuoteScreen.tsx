@@ -25,10 +25,7 @@ function Acceptance({ project }: { project: Project }): ReactNode {
   return (
     <OrderForm
       totalMillimes={quoteMillimes}
-      progress={accepting}
-      onOrder={(terms, onPlaced) =>
-        accepting.mutate({ ...terms, quoteMillimes }, { onSuccess: (order) => onPlaced([order]) })
-      }
+      onOrder={async (terms) => [await accepting.mutateAsync({ ...terms, quoteMillimes })]}
     >
       <PriceCard project={project} />
     </OrderForm>

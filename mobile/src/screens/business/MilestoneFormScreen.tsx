@@ -1,14 +1,16 @@
 import { typedCountSchema } from '@yedina/contract/fields';
 import { limits } from '@yedina/contract/limits';
 import { newMilestoneSchema } from '@yedina/contract/project';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormFooter } from '../../components/fields/FormFooter';
 import { PhotosField } from '../../components/fields/PhotosField';
 import { TextField } from '../../components/fields/TextField';
+import { Body } from '../../components/layout/Body';
 import { Card } from '../../components/layout/Card';
-import { Body, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
+import { ProgressBar } from '../../components/states/ProgressBar';
 import { useCheckedForm } from '../../hooks/forms';
 import { usePostMilestone } from '../../hooks/projects';
 import type { ScreenProps } from '../../navigation/routes';
@@ -29,6 +31,8 @@ export function MilestoneFormScreen({ route }: ScreenProps<'MilestoneForm'>): Re
   const { t } = useTranslation();
   const form = useCheckedForm(milestoneFormSchema, { percent: '', note: '', photos: [] });
   const { control } = form;
+  const [progress, setProgress] = useState(0);
+  const posting = usePostMilestone(route.params.projectId, setProgress);
   return (
     <Screen title={t('projects.do_post-milestone')}>
       <Body>
@@ -49,11 +53,14 @@ export function MilestoneFormScreen({ route }: ScreenProps<'MilestoneForm'>): Re
             multiline
           />
           <PhotosField control={control} name="photos" most={limits.photosPerProduct} />
+          {posting.isPending && (
+            <ProgressBar label={t('products.uploading')} percent={Math.round(progress * 100)} />
+          )}
         </Card>
       </Body>
       <FormFooter
         form={form}
-        saving={usePostMilestone(route.params.projectId)}
+        saving={posting}
         label={t('notes.send')}
         doneText={t('common.done')}
       />

@@ -13,6 +13,7 @@ import { Text } from '../../components/text/Text';
 import { useRuntime } from '../../providers/runtime-context';
 import { setQuantity, type CartLine } from '../../stores/cart.store';
 import { useTheme } from '../../theme/styles';
+import { PriceChange } from './PriceChange';
 
 export function CartLineRow({ line }: { line: CartLine }): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactNode {
           <Stepper line={line} />
         </Stack>
       </Row>
+      <PriceChange line={line} />
       {line.qty > stock && (
         <Notice tone="warning" isAnnounced>
           {stock === 0 ? t('cart.unavailable', { title }) : t('cart.short', { title, stock })}

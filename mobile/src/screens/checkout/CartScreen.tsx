@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
+import { Body } from '../../components/layout/Body';
 import { Card, Divider } from '../../components/layout/Card';
-import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { Footer, Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Notice } from '../../components/states/Notice';
 import { MoneyLine } from '../../components/text/Money';

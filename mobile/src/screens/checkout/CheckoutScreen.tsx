@@ -8,6 +8,7 @@ import { useCart } from '../../providers/runtime-context';
 import { parcelsOf, totalOf, type Parcel } from '../../stores/cart.store';
 import { EmptyCart } from './CartScreen';
 import { OrderForm } from './OrderForm';
+import { PriceChange } from './PriceChange';
 
 export function CheckoutScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,8 +26,10 @@ export function CheckoutScreen(): ReactNode {
         <OrderForm
           totalMillimes={totalOf(lines)}
           obstacle={obstacle}
-          progress={ordering}
-          onOrder={(terms, onSuccess) => ordering.mutate(terms, { onSuccess })}
+          warnings={lines.map((line) => (
+            <PriceChange key={line.productId} line={line} />
+          ))}
+          onOrder={ordering.mutateAsync}
         >
           {parcelsOf(lines).map((parcel) => (
             <ParcelSummary key={parcel.shopId} parcel={parcel} />

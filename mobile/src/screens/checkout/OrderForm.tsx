@@ -1,22 +1,19 @@
-import type { Checkout } from '@yedina/contract/checkout';
 import type { Order } from '@yedina/contract/order';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { Body, Footer } from '../../components/layout/Screen';
+import { Body } from '../../components/layout/Body';
+import { Footer } from '../../components/layout/Screen';
 import { FailureNotice } from '../../components/states/Notice';
 import { useCompanyNameCheck } from '../../components/subjects/company-name';
-import { useStack } from '../../navigation/hooks';
 import { AddressFields, MethodChoice, useAddressForm, useChosenMethod } from './delivery-sections';
+import { usePlacing, type Terms } from './placing';
 
 interface OrderFormProps {
   totalMillimes: number;
   obstacle?: string | null;
-  progress: { isPending: boolean; error: Error | null };
-  onOrder: (
-    terms: Pick<Checkout, 'address' | 'method'>,
-    onPlaced: (orders: Order[]) => void,
-  ) => void;
+  warnings?: ReactNode;
+  onOrder: (terms: Terms) => Promise<Order[]>;
   /** What is being ordered. */
   children: ReactNode;
 }
@@ -25,40 +22,33 @@ interface OrderFormProps {
 export function OrderForm({
   totalMillimes,
   obstacle,
-  progress,
+  warnings,
   onOrder,
   children,
 }: OrderFormProps): ReactNode {
   const { t } = useTranslation();
-  const stack = useStack();
+  const placing = usePlacing(totalMillimes, onOrder);
   const form = useAddressForm();
   const method = useChosenMethod();
   const companyName = useCompanyNameCheck();
   const submit = form.handleSubmit((address) =>
-    companyName.check(() => onOrder({ address, method }, showPlaced)),
+    companyName.check(() => placing.mutate({ address, method })),
   );
-
-  function showPlaced(orders: Order[]): void {
-    const orderIds = orders.map(({ id }) => id);
-    stack.popToTop();
-    stack.navigate('Placed', { orderIds });
-    if (orders.every(({ actions }) => actions.includes('pay')))
-      stack.navigate('Payment', { orderIds });
-  }
 
   return (
     <>
       <Body>
+        {warnings}
         <AddressFields control={form.control} />
         <MethodChoice />
         {children}
       </Body>
       <Footer>
-        <FailureNotice error={progress.error} />
+        <FailureNotice error={placing.error} />
         <Button
           label={t(`checkout.submit_${method}`, { total: totalMillimes })}
           onPress={() => void submit()}
-          isBusy={progress.isPending}
+          isBusy={placing.isPending}
           disabledBecause={obstacle}
           needsNetwork
         />

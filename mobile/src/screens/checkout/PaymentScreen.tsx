@@ -2,12 +2,14 @@ import { appLinks } from '@yedina/contract/links';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { Body, Screen } from '../../components/layout/Screen';
+import { Body } from '../../components/layout/Body';
+import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Skeleton } from '../../components/states/Skeleton';
-import { useConfirmation } from '../../hooks/feedback';
+import { useConfirmation, useTelling } from '../../hooks/feedback';
 import { useCheckPayment, useOrder, usePaymentPage } from '../../hooks/orders';
 import { describeFailure } from '../../lib/describe-failure';
+import { sentences } from '../../lib/sentences';
 import { useReturnAfterRestart } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDevice } from '../../providers/runtime-context';
@@ -58,6 +60,7 @@ function OnePayment({ orderId, onRetry, onEnd }: OnePaymentProps): ReactNode {
   const { t } = useTranslation();
   const { WebPage } = useDevice();
   const confirm = useConfirmation();
+  const tell = useTelling();
   const status = useOrder(orderId, pollMilliseconds).data?.status ?? 'awaiting_payment';
   const opening = usePaymentPage(orderId);
   const checking = useCheckPayment(orderId);
@@ -65,7 +68,9 @@ function OnePayment({ orderId, onRetry, onEnd }: OnePaymentProps): ReactNode {
 
   const proceed = useEffectEvent(() => {
     if (!isSettled) return opening.mutate();
-    if (status !== 'cancelled') confirm(t('checkout.paid'));
+    if (status === 'cancelled')
+      tell(sentences(t('nextSteps.cancelled'), t('qr.refundedIfCharged')));
+    else confirm(t('checkout.paid'));
     onEnd();
   });
   useEffect(() => proceed(), [isSettled]);

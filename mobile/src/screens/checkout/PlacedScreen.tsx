@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { Body } from '../../components/layout/Body';
+import { Footer, Screen } from '../../components/layout/Screen';
 import { NoData } from '../../components/states/Loaded';
+import { Notice } from '../../components/states/Notice';
 import { OrderLink } from '../../components/subjects/OrderLink';
+import { RefundCard } from '../../components/subjects/RefundCard';
 import { MoneyLine } from '../../components/text/Money';
 import { SectionHeading } from '../../components/text/SectionHeading';
 import { useOrder } from '../../hooks/orders';
@@ -16,10 +19,15 @@ import { PayButton } from '../orders/PayButton';
 export function PlacedScreen({ route }: ScreenProps<'Placed'>): ReactNode {
   const { t } = useTranslation();
   const openMain = useOpenMain();
-  const { orderIds } = route.params;
+  const { orderIds, wasUnanswered } = route.params;
   return (
     <Screen title={t(orderIds.length > 1 ? 'checkout.placedMany' : 'checkout.placedOne')}>
       <Body>
+        {wasUnanswered && (
+          <Notice tone="warning" isAnnounced>
+            {t('checkout.wentThrough')}
+          </Notice>
+        )}
         {orderIds.map((orderId) => (
           <PlacedOrder key={orderId} orderId={orderId} />
         ))}
@@ -45,6 +53,9 @@ function PlacedOrder({ orderId }: { orderId: string }): ReactNode {
         <OrderLink orderId={order.id} orderReference={order.reference} />
       </NextStepCard>
       <TransferCard order={order} />
+      {order.refunds.map((refund) => (
+        <RefundCard key={refund.id} refund={refund} />
+      ))}
     </>
   );
 }

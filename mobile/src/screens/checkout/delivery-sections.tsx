@@ -8,8 +8,8 @@ import { OptionRow } from '../../components/controls/rows';
 import { TextField } from '../../components/fields/TextField';
 import { Card } from '../../components/layout/Card';
 import { Notice } from '../../components/states/Notice';
+import { useHasOnlinePayment } from '../../hooks/connection';
 import { useCheckedForm } from '../../hooks/forms';
-import { useHasOnlinePayment } from '../../hooks/queries';
 import { useCart, useRuntime, useUser } from '../../providers/runtime-context';
 
 /** The address is kept as it is typed, for this order and the next. */

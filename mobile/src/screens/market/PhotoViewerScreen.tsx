@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FramingButtons } from '../../components/controls/FramingButtons';
-import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { Body } from '../../components/layout/Body';
+import { Footer, Screen } from '../../components/layout/Screen';
 import { Pager } from '../../components/pictures/Pager';
 import { Photo } from '../../components/pictures/Photo';
 import { centred } from '../../lib/framing';

@@ -10,6 +10,7 @@ import { CopyableDetail } from '../../components/text/Detail';
 import { MoneyLine } from '../../components/text/Money';
 import { Stars } from '../../components/text/Rating';
 import { Text } from '../../components/text/Text';
+import { titleOf } from '../../lib/order-words';
 import { useStack } from '../../navigation/hooks';
 
 export function ItemsCard({ order }: { order: Order }): ReactNode {
@@ -51,7 +52,8 @@ export function ItemsCard({ order }: { order: Order }): ReactNode {
 function Item({ order, item }: { order: Order; item: OrderItem }): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
-  const { productId, title } = item;
+  const { productId } = item;
+  const title = titleOf(item, order, t);
   const review = order.reviews.find((written) => written.productId === productId);
   const canReview = review
     ? review.canEdit

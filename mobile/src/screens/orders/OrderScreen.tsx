@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Body, Screen } from '../../components/layout/Screen';
+import { Body } from '../../components/layout/Body';
+import { Screen } from '../../components/layout/Screen';
 import { Loaded } from '../../components/states/Loaded';
 import { RefundCard } from '../../components/subjects/RefundCard';
 import { useOrder } from '../../hooks/orders';

@@ -33,7 +33,7 @@ export function ShipDialog({ order, onClose }: { order: Order; onClose: () => vo
     <FormDialog
       title={t('orderMoves.ship')}
       confirmLabel={t('common.confirm')}
-      doneText={t('common.done')}
+
       form={form}
       onSubmit={(shipment) => moving.mutateAsync({ action: 'ship', ...shipment })}
       onClose={onClose}

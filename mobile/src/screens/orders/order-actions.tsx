@@ -8,7 +8,7 @@ import { DialogButton } from '../../components/dialogs/DialogButton';
 import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
 import { Footer } from '../../components/layout/Screen';
 import { Notice } from '../../components/states/Notice';
-import { useMoveOrder } from '../../hooks/orders';
+import { useMoveOrder, useOrder } from '../../hooks/orders';
 import { useStack } from '../../navigation/hooks';
 import type { OrderMove } from '../../services/orders';
 import { PayButton } from './PayButton';
@@ -107,7 +107,7 @@ function MoveDialog({
       reference: order.reference,
     }),
     confirmLabel: t('common.confirm'),
-    doneText: t('common.done'),
+
     isDestructive: looks[action].kind === 'danger',
     onClose,
   };
@@ -120,11 +120,18 @@ function MoveDialog({
       isOptional={!isRequired}
       onAnswer={(note) => moving.mutateAsync({ action, note })}
     >
-      {action === 'confirm-transfer' && order.isStockShort && (
-        <Notice tone="warning" isAnnounced>
-          {t('orderMoves.shortOnConfirm')}
-        </Notice>
-      )}
+      {action === 'confirm-transfer' && <ShortStockWarning orderId={order.id} />}
     </ReasonDialog>
+  );
+}
+
+/** Looks again, since the last piece may have sold while the seller was reading the statement. */
+function ShortStockWarning({ orderId }: { orderId: string }): ReactNode {
+  const { t } = useTranslation();
+  if (!useOrder(orderId).data?.isStockShort) return null;
+  return (
+    <Notice tone="warning" isAnnounced>
+      {t('orderMoves.shortOnConfirm')}
+    </Notice>
   );
 }

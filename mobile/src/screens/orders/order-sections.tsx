@@ -14,7 +14,7 @@ import { HistoryCard } from '../../components/subjects/HistoryCard';
 import { OrderStatusPill } from '../../components/subjects/OrderCard';
 import { CopyableDetail, Detail } from '../../components/text/Detail';
 import { Text } from '../../components/text/Text';
-import { carrierName, describeNextStep, describeOrder } from '../../lib/order-words';
+import { carrierName, describeEvent, describeNextStep, describeOrder } from '../../lib/order-words';
 import { useDevice, useLocale } from '../../providers/runtime-context';
 
 export function NextStepCard({
@@ -83,10 +83,10 @@ export function TrackingCard({ order: { carrier, trackingNo } }: { order: Order 
 
 export function OrderHistory({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const entries = order.events.map(({ kind, actor, note, createdAt }) => ({
-    title: t(kind === 'cancelled' ? `orderEvents.cancelled_by_${actor}` : `orderEvents.${kind}`),
-    quote: note,
-    createdAt,
+  const entries = order.events.map((event) => ({
+    title: describeEvent(event, t),
+    quote: event.note,
+    createdAt: event.createdAt,
   }));
   return <HistoryCard subject="order" of={order} entries={entries} />;
 }

@@ -1,20 +1,22 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
 import type { QrCharge } from '@yedina/contract/qr-charge';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button } from '../../components/controls/Button';
-import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { Body } from '../../components/layout/Body';
+import { Footer, Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
 import { EmptyState } from '../../components/states/EmptyState';
 import { NoData } from '../../components/states/Loaded';
-import { FailureNotice, Notice } from '../../components/states/Notice';
+import { Notice } from '../../components/states/Notice';
 import { Money } from '../../components/text/Money';
 import { Text } from '../../components/text/Text';
+import { useIsOnline } from '../../hooks/connection';
 import { useCancelQrCharge, useWatchedQrCharge } from '../../hooks/qr-charges';
-import { useIsOnline } from '../../hooks/queries';
-import { useReturnAfterRestart } from '../../navigation/hooks';
+import { useReturnAfterRestart, useStack } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDevice } from '../../providers/runtime-context';
 import { cardSurface, useTheme } from '../../theme/styles';
@@ -23,11 +25,10 @@ import { Receipt } from './Receipt';
 export function QrCodeScreen({ route, navigation }: ScreenProps<'QrCode'>): ReactNode {
   const { t } = useTranslation();
   const query = useWatchedQrCharge(route.params.chargeId);
-  const cancelling = useCancelQrCharge(route.params.chargeId);
+
   const cannotCheck = !useIsOnline() || query.isError;
   const charge = query.data;
   useFocusEffect(useDevice().display.keepAwake);
-  useReturnAfterRestart({ name: 'QrCode', params: route.params });
 
   return (
     <Screen title={t('qr.title')}>
@@ -53,16 +54,7 @@ export function QrCodeScreen({ route, navigation }: ScreenProps<'QrCode'>): Reac
       </Body>
       <Footer>
         {charge?.status === 'open' ? (
-          <>
-            <FailureNotice error={cancelling.error} />
-            <Button
-              kind="plain"
-              label={t('qr.cancel')}
-              onPress={() => cancelling.mutate(undefined, { onSuccess: navigation.goBack })}
-              isBusy={cancelling.isPending}
-              needsNetwork
-            />
-          </>
+          <Cancellation chargeId={charge.id} isWatched={!cannotCheck} />
         ) : (
           <Button label={t('qr.nextSale')} onPress={navigation.goBack} />
         )}
@@ -71,9 +63,43 @@ export function QrCodeScreen({ route, navigation }: ScreenProps<'QrCode'>): Reac
   );
 }
 
+/** Leaving has to cancel the code. Otherwise it could be paid with nobody there to hear of it. */
+function Cancellation({
+  chargeId,
+  isWatched,
+}: {
+  chargeId: string;
+  isWatched: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const stack = useStack();
+  const cancelling = useCancelQrCharge(chargeId);
+  const [isAsking, setIsAsking] = useState(false);
+  usePreventRemove(isWatched && !cancelling.isSuccess, () => setIsAsking(true));
+  useEffect(() => {
+    if (cancelling.isSuccess) stack.goBack();
+  }, [cancelling.isSuccess, stack]);
+
+  return (
+    <>
+      <Button kind="plain" label={t('qr.cancel')} onPress={() => setIsAsking(true)} needsNetwork />
+      {isAsking && (
+        <ConfirmDialog
+          title={t('qr.cancel')}
+          message={t('qr.cancelMessage')}
+          confirmLabel={t('common.confirm')}
+          onConfirm={() => cancelling.mutateAsync()}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
 function OpenCode({ charge, endsAt }: { charge: QrCharge; endsAt: number }): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  useReturnAfterRestart({ name: 'QrCode', params: { chargeId: charge.id } });
   const size = Math.min(width - 40, height * 0.45);
   return (
     <Stack isCentred>

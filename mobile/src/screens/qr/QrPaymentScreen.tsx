@@ -1,10 +1,12 @@
+import type { Order } from '@yedina/contract/order';
 import type { QrCharge } from '@yedina/contract/qr-charge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { ReadAloud } from '../../components/controls/ReadAloud';
+import { Body } from '../../components/layout/Body';
 import { Card, Divider } from '../../components/layout/Card';
-import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { Footer, Screen } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
 import { Monogram } from '../../components/pictures/Monogram';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -14,9 +16,10 @@ import { useCompanyNameCheck } from '../../components/subjects/company-name';
 import { VerifiedBadge } from '../../components/subjects/ShopCard';
 import { Money } from '../../components/text/Money';
 import { Text } from '../../components/text/Text';
+import { useOrder } from '../../hooks/orders';
 import { useOrderFromQrCharge, useScannedQrCharge } from '../../hooks/qr-charges';
 import { sentences } from '../../lib/sentences';
-import { useOpenMain, useStack } from '../../navigation/hooks';
+import { useOpenMain, useReturnAfterExpiry, useStack } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime, useUser } from '../../providers/runtime-context';
 import { openSignedIn } from '../../stores/session.store';
@@ -26,10 +29,12 @@ export function QrPaymentScreen({ route, navigation }: ScreenProps<'QrPayment'>)
   const { t } = useTranslation();
   const { session } = useRuntime();
   const user = useUser();
-  const openMain = useOpenMain();
   const companyName = useCompanyNameCheck();
   const ordering = useOrderFromQrCharge(route.params.chargeId);
   const triedOrderId = ordering.data?.id;
+  const { data: order } = useOrder(triedOrderId);
+  const query = useScannedQrCharge(route.params.chargeId);
+  useReturnAfterExpiry({ name: 'QrPayment', params: route.params });
 
   function pay(): void {
     if (!user) return openSignedIn(session, { name: 'QrPayment', params: route.params });
@@ -41,25 +46,22 @@ export function QrPaymentScreen({ route, navigation }: ScreenProps<'QrPayment'>)
   }
 
   function content(charge: QrCharge): ReactNode {
-    const isJustPaid = charge.orderId === triedOrderId;
-    if (charge.status !== 'open' && !isJustPaid)
-      return <SpentCode charge={charge} triedOrderId={triedOrderId} />;
+    if (charge.status !== 'open') return <SpentCode charge={charge} triedOrderId={triedOrderId} />;
     return (
       <>
-        <Body>{isJustPaid ? <Receipt charge={charge} /> : <Offer charge={charge} />}</Body>
+        <Body>
+          <Offer charge={charge} />
+        </Body>
         <Footer>
           <FailureNotice error={ordering.error} />
-          {isJustPaid ? (
-            <Button label={t('checkout.keepBrowsing')} onPress={() => openMain('Home')} />
-          ) : (
-            <Button
-              icon="credit-card"
-              label={t('checkout.submit_online', { total: charge.amountMillimes })}
-              onPress={pay}
-              isBusy={ordering.isPending}
-              needsNetwork
-            />
-          )}
+
+          <Button
+            icon="credit-card"
+            label={t('checkout.submit_online', { total: charge.amountMillimes })}
+            onPress={pay}
+            isBusy={ordering.isPending}
+            needsNetwork
+          />
         </Footer>
       </>
     );
@@ -67,9 +69,28 @@ export function QrPaymentScreen({ route, navigation }: ScreenProps<'QrPayment'>)
 
   return (
     <Screen title={t('checkout.payment')}>
-      <Loaded query={useScannedQrCharge(route.params.chargeId)}>{content}</Loaded>
+      {order?.status === 'delivered' ? (
+        <JustPaid order={order} />
+      ) : (
+        <Loaded query={query}>{content}</Loaded>
+      )}
       {companyName.dialog}
     </Screen>
+  );
+}
+
+function JustPaid({ order: { shopName, totalMillimes, reference } }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const openMain = useOpenMain();
+  return (
+    <>
+      <Body>
+        <Receipt charge={{ shopName, amountMillimes: totalMillimes, receiptCode: reference }} />
+      </Body>
+      <Footer>
+        <Button label={t('checkout.keepBrowsing')} onPress={() => openMain('Home')} />
+      </Footer>
+    </>
   );
 }
 

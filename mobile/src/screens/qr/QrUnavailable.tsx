@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { Body } from '../../components/layout/Screen';
+import { Body } from '../../components/layout/Body';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useOpenMain } from '../../navigation/hooks';
 

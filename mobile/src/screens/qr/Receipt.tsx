@@ -16,7 +16,7 @@ export function Receipt({
   charge,
   isSpokenAtOnce,
 }: {
-  charge: QrCharge;
+  charge: Pick<QrCharge, 'shopName' | 'amountMillimes' | 'receiptCode'>;
   isSpokenAtOnce?: boolean;
 }): ReactNode {
   const { t } = useTranslation();

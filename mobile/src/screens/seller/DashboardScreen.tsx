@@ -1,14 +1,17 @@
 import type { Dashboard } from '@yedina/contract/dashboard';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { LinkRow } from '../../components/controls/rows';
+import { Body } from '../../components/layout/Body';
 import { Card } from '../../components/layout/Card';
-import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { Footer, Screen } from '../../components/layout/Screen';
 import { Loaded } from '../../components/states/Loaded';
 import { InboxButton } from '../../components/subjects/header-buttons';
+import { NotificationsCard } from '../../components/subjects/NotificationsCard';
 import { useDashboard } from '../../hooks/shops';
 import { useStack } from '../../navigation/hooks';
+import { useSettings } from '../../providers/runtime-context';
 import { EarningsCard, TasksCard } from './dashboard-sections';
 import { NoShopYet, ShopStanding } from './shop-standing';
 
@@ -33,12 +36,15 @@ export function DashboardScreen(): ReactNode {
 }
 
 function ShopOverview({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  // As it was on arrival, so that the switch does not vanish under the finger.
+  const [hadNotifications] = useState(useSettings((settings) => settings.notifications));
   const hasTraded = dashboard.shop.status === 'verified' || dashboard.shop.status === 'suspended';
   return (
     <>
       <ShopStanding shop={dashboard.shop} />
       {hasTraded && <TasksCard dashboard={dashboard} />}
       {hasTraded && <EarningsCard earnings={dashboard.earnings} />}
+      {!hadNotifications && <NotificationsCard />}
     </>
   );
 }

@@ -8,14 +8,16 @@ import { AmountField } from '../../components/fields/AmountField';
 import { ChipsField } from '../../components/fields/ChipsField';
 import { PhotosField } from '../../components/fields/PhotosField';
 import { TextField } from '../../components/fields/TextField';
+import { Body } from '../../components/layout/Body';
 import { Card } from '../../components/layout/Card';
-import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { Footer, Screen } from '../../components/layout/Screen';
 import { Loaded } from '../../components/states/Loaded';
 import { FailureNotice, Notice } from '../../components/states/Notice';
 import { ProgressBar } from '../../components/states/ProgressBar';
 import { useCategoryChoices } from '../../components/subjects/category-choices';
 import { Text } from '../../components/text/Text';
 import { useDrafts, useUploadProgress } from '../../hooks/drafts';
+import { useAnnouncement } from '../../hooks/feedback';
 import { useProduct } from '../../hooks/products';
 import { blankDraft, draftOf } from '../../lib/product-form';
 import { useStack } from '../../navigation/hooks';
@@ -23,6 +25,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useLocale, useRuntime } from '../../providers/runtime-context';
 import { discardDraft, findDraft, type Draft } from '../../stores/drafts.store';
 import { useProductEditing, type ProductEditing } from './product-editing';
+import { EarlierEditsNotice, ModeratorNotice } from './product-notices';
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactNode {
   const { t } = useTranslation();
@@ -47,10 +50,8 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactN
 function FormFromServer({ productId }: { productId: string }): ReactNode {
   const locale = useLocale();
   return (
-    <Loaded query={useProduct(productId)}>
-      {(product) => (
-        <ProductForm start={draftOf(product, locale)} hiddenReason={product.hiddenReason} />
-      )}
+    <Loaded query={useProduct(productId)} waitsForRefresh>
+      {(product) => <ProductForm start={draftOf(product, locale)} />}
     </Loaded>
   );
 }
@@ -58,10 +59,9 @@ function FormFromServer({ productId }: { productId: string }): ReactNode {
 interface ProductFormProps {
   start: Draft;
   opensCamera?: boolean;
-  hiddenReason?: string | null;
 }
 
-function ProductForm({ start, opensCamera, hiddenReason }: ProductFormProps): ReactNode {
+function ProductForm({ start, opensCamera }: ProductFormProps): ReactNode {
   const { t } = useTranslation();
   // A later refresh of the product must not move what "changed" is measured against.
   const [draft] = useState(start);
@@ -69,6 +69,7 @@ function ProductForm({ start, opensCamera, hiddenReason }: ProductFormProps): Re
   const progress = useUploadProgress(draft.id);
   const categoryChoices = useCategoryChoices();
   const { control } = editing;
+  useAnnouncement(progress === undefined ? null : t('products.uploading'));
 
   if (progress !== undefined) {
     return (
@@ -83,11 +84,8 @@ function ProductForm({ start, opensCamera, hiddenReason }: ProductFormProps): Re
   return (
     <>
       <Body>
-        {hiddenReason && (
-          <Notice tone="warning">
-            {t('products.hiddenByModerator', { reason: hiddenReason })}
-          </Notice>
-        )}
+        {draft.original?.status === 'hidden' && <ModeratorNotice productId={draft.id} />}
+        <EarlierEditsNotice draft={draft} />
         {draft.refusal && !editing.failure && <Notice tone="error">{draft.refusal}</Notice>}
         <Card>
           <PhotosField

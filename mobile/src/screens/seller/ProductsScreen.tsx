@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
+import { Body } from '../../components/layout/Body';
 import { PagedList } from '../../components/layout/PagedList';
-import { Body, Footer, Screen } from '../../components/layout/Screen';
+import { Footer, Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { InboxButton } from '../../components/subjects/header-buttons';
 import { ProductLine } from '../../components/subjects/ProductLine';

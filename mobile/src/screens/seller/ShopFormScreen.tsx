@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/fields/AmountField';
 import { FormFooter } from '../../components/fields/FormFooter';
 import { TextField } from '../../components/fields/TextField';
+import { Body } from '../../components/layout/Body';
 import { Card } from '../../components/layout/Card';
-import { Body, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { Loaded } from '../../components/states/Loaded';
 import { Notice } from '../../components/states/Notice';
 import { useCheckedForm } from '../../hooks/forms';
@@ -20,7 +21,9 @@ export function ShopFormScreen(): ReactNode {
   const query = useDashboard();
   return (
     <Screen title={t(query.data ? 'shopForm.editTitle' : 'shopForm.openTitle')}>
-      <Loaded query={query}>{(dashboard) => <ShopForm shop={dashboard?.shop} />}</Loaded>
+      <Loaded query={query} waitsForRefresh>
+        {(dashboard) => <ShopForm shop={dashboard?.shop} />}
+      </Loaded>
     </Screen>
   );
 }

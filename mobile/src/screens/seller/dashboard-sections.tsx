@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import type { Dashboard, Earnings, SellerTasks } from '@yedina/contract/dashboard';
 import { formatMoney } from '@yedina/contract/money';
 import type { ReactNode } from 'react';
@@ -12,8 +13,7 @@ import { Text } from '../../components/text/Text';
 import { phrase, sentences } from '../../lib/sentences';
 import { useStack } from '../../navigation/hooks';
 import type { Destination } from '../../navigation/routes';
-import { useLocale, useRuntime } from '../../providers/runtime-context';
-import { openSignedIn } from '../../stores/session.store';
+import { useLocale } from '../../providers/runtime-context';
 
 /** The most pressing first. */
 const taskKinds: { name: keyof SellerTasks; icon: IconName; destination: Destination }[] = [
@@ -41,7 +41,7 @@ const receivedParts = ['sentMillimes', 'directMillimes'] as const;
 
 export function TasksCard({ dashboard: { tasks, earnings } }: { dashboard: Dashboard }): ReactNode {
   const { t } = useTranslation();
-  const { session } = useRuntime();
+  const stack = useStack();
   const locale = useLocale();
   const open = taskKinds.filter(({ name }) => tasks[name] > 0);
   const spoken = sentences(
@@ -66,7 +66,7 @@ export function TasksCard({ dashboard: { tasks, earnings } }: { dashboard: Dashb
           icon={icon}
           label={t(`seller.${name}`)}
           count={tasks[name]}
-          onPress={() => openSignedIn(session, destination)}
+          onPress={() => stack.dispatch(StackActions.push(destination.name, destination.params))}
         />
       ))}
       {open.length === 0 && <Text tone="soft">{t('seller.nothingToDo')}</Text>}

@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useLargeAmountCheck } from '../../components/dialogs/large-amount';
 import { useUploadDraft } from '../../hooks/drafts';
-import { useConfirmation } from '../../hooks/feedback';
+import { useConfirmation, useTelling } from '../../hooks/feedback';
 import { useCheckedForm } from '../../hooks/forms';
+import { describeFailure } from '../../lib/describe-failure';
 import { productFormSchema } from '../../lib/product-form';
+import { sentences } from '../../lib/sentences';
 import { useStack } from '../../navigation/hooks';
 import { useLocale, useRuntime } from '../../providers/runtime-context';
 import { changeDraft, saveTyping, type Draft, type TypedProduct } from '../../stores/drafts.store';
@@ -25,15 +27,18 @@ export interface ProductEditing {
 
 /** The product form's behaviour: every keystroke is kept on the phone until the server has it. */
 export function useProductEditing(draft: Draft): ProductEditing {
-  const { drafts } = useRuntime();
+  const { drafts, openDraft } = useRuntime();
   const locale = useLocale();
   const form = useCheckedForm(productFormSchema, draft.typed);
   const largeAmount = useLargeAmountCheck();
   const { send, ...sending } = useSending(draft);
 
   useEffect(() => {
-    // Out of the queue while it is open, so that it cannot go up under the seller's fingers.
-    void changeDraft(drafts, draft.id, () => ({ isQueued: false }));
+    openDraft.setState({ id: draft.id });
+    return () => openDraft.setState({ id: undefined });
+  }, [openDraft, draft]);
+
+  useEffect(() => {
     return form.subscribe({
       formState: { values: true },
       callback: ({ values, name }) => name && saveTyping(drafts, draft, { ...values }),
@@ -79,20 +84,23 @@ function useSending(draft: Draft): Sending {
   const { drafts } = useRuntime();
   const stack = useStack();
   const confirm = useConfirmation();
+  const tell = useTelling();
   const uploading = useUploadDraft();
   const wasPublished = draft.original?.status === 'published';
 
   function leave(text: string): void {
     confirm(text);
-    stack.goBack();
+    // The seller may have left by now, and is told all the same.
+    if (stack.isFocused()) stack.goBack();
   }
 
   function send(typed: TypedProduct, status: ProductStatus): void {
     const saved = saveTyping(drafts, draft, typed);
     if (wasPublished || status === 'published') {
-      uploading.mutate(
-        { draft: saved, status },
-        { onSuccess: () => leave(t(wasPublished ? 'common.saved' : 'products.published')) },
+      uploading.mutateAsync({ draft: saved, status }).then(
+        () => leave(t(wasPublished ? 'common.saved' : 'products.published')),
+        (error: unknown) =>
+          !stack.isFocused() && tell(sentences(typed.title, describeFailure(error, t))),
       );
     } else {
       void changeDraft(drafts, draft.id, () => ({ isQueued: true, refusal: null })).then(() =>
