@@ -16,7 +16,7 @@ export async function forkBeside(
   const { DATABASE_URL, MEDIA_DIRECTORY } = environment;
   const child = fork(new URL(`${script}.ts`, import.meta.url), {
     // As `npm start` has them.
-    execArgv: ['--max-semi-space-size=16', '--import', 'tsx'],
+    execArgv: ['--max-semi-space-size=16', '--max-old-space-size=1024', '--import', 'tsx'],
     env: {
       ...process.env,
       DATABASE_URL,

@@ -114,8 +114,10 @@ function patternOf(words: Words, { preferences: { locale } }: Look): RegExp {
   const [area = '', key = ''] = words.split('.');
   const text = (areas as Record<string, Texts>)[area]?.[key]?.[locale];
   if (typeof text !== 'string') throw new Error(`The tour cannot look for ${words}`);
-  const literals = text
-    .split(/\{\{.*?\}\}/)
-    .map((literal) => literal.replace(/[.*+?()]/g, '\\$&').replace(/\s/g, '\\s'));
-  return new RegExp(`^${literals.join('.*')}(,|$)`);
+  const pattern = text
+    .replace(/[.*+?()]/g, '\\$&')
+    .replace(/\{\{\w+, money\}\}/g, '\\d.*')
+    .replace(/\{\{.*?\}\}/g, '.*')
+    .replace(/\s/g, '\\s');
+  return new RegExp(`^${pattern}(,|$)`);
 }
