@@ -18,6 +18,15 @@ const variants = {
 } as const;
 export type Variant = keyof typeof variants;
 
+/** How far the phone's text size may enlarge a variant. Running text has no limit. */
+export function largestScaleOf(variant: Variant): number | undefined {
+  // Five tabs share one row; their icons and spoken labels carry them at any size.
+  if (variant === 'tab') return 1.2;
+  // Past the largest variant's size, an amount would break across two lines.
+  const { size } = variants[variant];
+  return size >= variants.heading.size ? variants.hero.size / size : undefined;
+}
+
 export function typeStyle(variant: Variant, script: 'latin' | 'arabic', theme: Theme): TextStyle {
   const { size, face } = variants[variant];
   const isSansHeading = face === 'serif' && theme.isHighContrast;

@@ -5,7 +5,7 @@ import { useLanguageOf, useSpokenForm } from '../../hooks/feedback';
 import { useDevice } from '../../providers/runtime-context';
 import type { Tone } from '../../theme/colours';
 import { useTheme } from '../../theme/styles';
-import { typeStyle, type Variant } from '../../theme/type';
+import { largestScaleOf, typeStyle, type Variant } from '../../theme/type';
 
 export interface TextProps {
   children: string;
@@ -42,8 +42,7 @@ export function Text({
       aria-label={spoken === children ? undefined : spoken}
       accessibilityLanguage={useLanguageOf(spoken)}
       numberOfLines={lines}
-      // Five tabs share one row; their icons and spoken labels carry them at any size.
-      maxFontSizeMultiplier={variant === 'tab' ? 1.2 : undefined}
+      maxFontSizeMultiplier={largestScaleOf(variant)}
       adjustsFontSizeToFit={variant === 'tab'}
       style={[
         typeStyle(variant, isArabic ? 'arabic' : 'latin', theme),

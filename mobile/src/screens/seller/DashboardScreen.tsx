@@ -13,6 +13,7 @@ import { useDashboard } from '../../hooks/shops';
 import { useStack } from '../../navigation/hooks';
 import { useSettings } from '../../providers/runtime-context';
 import { EarningsCard, TasksCard } from './dashboard-sections';
+import { AddProductFooter } from './ProductsScreen';
 import { NoShopYet, ShopStanding } from './shop-standing';
 
 export function DashboardScreen(): ReactNode {
@@ -96,14 +97,5 @@ function NextAction({ dashboard: { shop, productCount } }: { dashboard: Dashboar
       </Footer>
     );
   }
-  if (productCount > 0) return null;
-  return (
-    <Footer>
-      <Button
-        icon="camera"
-        label={t('products.add')}
-        onPress={() => stack.navigate('ProductForm', {})}
-      />
-    </Footer>
-  );
+  return productCount === 0 && <AddProductFooter />;
 }

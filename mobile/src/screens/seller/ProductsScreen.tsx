@@ -56,13 +56,21 @@ function ProductList(): ReactNode {
           )
         }
       />
-      <Footer>
-        <Button
-          icon="camera"
-          label={t('products.add')}
-          onPress={() => stack.navigate('ProductForm', {})}
-        />
-      </Footer>
+      <AddProductFooter />
     </>
+  );
+}
+
+export function AddProductFooter(): ReactNode {
+  const { t } = useTranslation();
+  const stack = useStack();
+  return (
+    <Footer>
+      <Button
+        icon="camera"
+        label={t('products.add')}
+        onPress={() => stack.navigate('ProductForm', {})}
+      />
+    </Footer>
   );
 }
