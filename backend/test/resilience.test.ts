@@ -26,7 +26,7 @@ describe('after two APIs and two workers have traded through a crash and cut con
   async function keepBuying(apis, isOver) {
     const { session } = await signUp(server, 'shopper');
     // A call may fail, as it would for a buyer. What counts is what the others were told.
-    while (!isOver())
+    for (let round = 0; round < 200 && !isOver(); round += 1)
       await Promise.allSettled(apis.map((api) => buyOnce(personWith(api, session))));
   }
 

@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { signUp } from '@yedina/dev/scenarios/people';
 import { pendingSeller, ruleOnShop, verifiedSeller } from '@yedina/dev/scenarios/shops';
 import { launchAs } from '../support/app';
@@ -79,7 +79,8 @@ describe('the product form', () => {
 
   test('does not publish without a photo', async () => {
     await tap('Products', 'Add a product');
-    await fireEvent(await findControl('Take the photo'), 'requestClose');
+    await findControl('Take the photo');
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Back' }).at(-1));
     await describeProduct();
     await tap('Publish');
     await expectText('Add at least one photo.');
