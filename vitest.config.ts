@@ -6,5 +6,7 @@ export default defineConfig({
     // Generous, since these only stop a test that hangs. Speed is the benchmark's concern.
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    // Each has a server and its pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
   },
 });

@@ -4,6 +4,8 @@ const untransformed =
 module.exports = {
   // Generous, since it only stops a test that hangs. Speed is the benchmark's concern.
   testTimeout: 180_000,
+  // Each has a server and its pool, and PostgreSQL allows 100 connections by default.
+  maxWorkers: 3,
   workerIdleMemoryLimit: '1500MB',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,

@@ -50,3 +50,9 @@ test.each([{ cursor: 'nonsense' }, { limit: 51 }, { category: 'cars' }, { shopId
     expect(await outcomeOf(browse(query))).toBe('422 invalid_input');
   },
 );
+
+test('a filter left blank counts as left out', async () => {
+  expect(await idsOf(guest(server).get('/products?q=&category=&shopId=&sort=&cursor='))).toEqual(
+    await idsOf(guest(server).get('/products')),
+  );
+});

@@ -58,7 +58,7 @@ describe('who may see a photo', () => {
   test('anyone and any cache, once it is on a product', async () => {
     const { photoKeys } = await addProduct(seller);
     const { headers } = await guest(server).get(`/media/${photoKeys[0]}`);
-    expect(headers['cache-control']).toBe('public, max-age=31536000, immutable');
+    expect(headers['cache-control']).toBe('public, max-age=31536000, immutable, s-maxage=3600');
   });
 });
 

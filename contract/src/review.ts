@@ -15,6 +15,9 @@ const writtenReviewSchema = z.object({
 /** A review as anyone may read it. */
 export const reviewSchema = writtenReviewSchema.extend({
   shopId: idSchema,
+  /** These two are for its author alone. */
+  orderId: idSchema.nullish(),
+  authorId: idSchema.nullish(),
   /** A first name and an initial, or "Former user" in the reader's language. */
   authorName: z.string(),
   reported: z.boolean(),

@@ -5,7 +5,7 @@ import { parseInput } from '../errors/parse-input';
 import { signedInUser } from '../middlewares/session.middleware';
 import { receivePhoto } from '../middlewares/upload.middleware';
 import { readPhoto, uploadPhoto } from '../services/media.service';
-import { asCreator, idOf } from './request';
+import { asCreator, filledQueryOf, idOf } from './request';
 
 export function addMediaRoutes(router: Router, dependencies: Dependencies): void {
   router.post('/media', async (request, response) => {
@@ -16,12 +16,14 @@ export function addMediaRoutes(router: Router, dependencies: Dependencies): void
   });
 
   router.get('/media/:id', async (request, response) => {
-    const { width } = parseInput(photoQuerySchema, request.query);
+    const { width } = parseInput(photoQuerySchema, filledQueryOf(request));
     const { bytes, isPublic } = await readPhoto(dependencies, request.user, idOf(request), width);
-    // A key always names the same picture.
+    // A key always names the same picture, but a proxy has to let go of one that is taken down.
     response.set(
       'Cache-Control',
-      `${isPublic ? 'public' : 'private'}, max-age=31536000, immutable`,
+      isPublic
+        ? 'public, max-age=31536000, immutable, s-maxage=3600'
+        : 'private, max-age=31536000, immutable',
     );
     response.type('webp').send(bytes);
   });

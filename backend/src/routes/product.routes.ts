@@ -18,11 +18,11 @@ import {
 import { searchCatalogue } from '../services/search.service';
 import { mapPage } from '../views/page.view';
 import { toProduct, toProductSummary } from '../views/product.view';
-import { asCreator, idOf, pageQueryOf } from './request';
+import { asCreator, filledQueryOf, idOf, pageQueryOf } from './request';
 
 export function addProductRoutes(router: Router, dependencies: Dependencies): void {
   router.get('/products', async (request, response) => {
-    const query = parseInput(catalogueQuerySchema, request.query);
+    const query = parseInput(catalogueQuerySchema, filledQueryOf(request));
     response.json(mapPage(await searchCatalogue(dependencies.database, query), toProductSummary));
   });
 
@@ -47,7 +47,7 @@ function addOwnerRoutes(router: Router, dependencies: Dependencies): void {
   });
 
   router.patch('/products/:id', async (request, response) => {
-    const owner = userWithRole(request, 'artisan');
+    const owner = asCreator(request, userWithRole(request, 'artisan'));
     const changes = parseInput(productChangesSchema, request.body);
     response.json(await changeProduct(dependencies, owner, idOf(request), changes));
   });

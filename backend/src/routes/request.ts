@@ -19,6 +19,11 @@ export function idOf(request: Request): string {
   return found(idSchema.safeParse(request.params.id).data);
 }
 
+/** For optional parameters, where one left blank, as in `?category=`, counts as left out. */
+export function filledQueryOf(request: Request): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''));
+}
+
 export function pageQueryOf(request: Request): PageQuery {
   return parseInput(pageQuerySchema, request.query);
 }

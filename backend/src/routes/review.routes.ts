@@ -6,7 +6,7 @@ import { signedInUser, userWithRole } from '../middlewares/session.middleware';
 import { listProductReviews } from '../repositories/review.repository';
 import { editReview, moderateReview, reportReview, writeReview } from '../services/review.service';
 import { mapPage } from '../views/page.view';
-import { toReview } from '../views/review.view';
+import { toAuthoredReview, toReview } from '../views/review.view';
 import { asCreator, idOf, localeOf, pageQueryOf } from './request';
 
 export function addReviewRoutes(router: Router, dependencies: Dependencies): void {
@@ -23,14 +23,14 @@ export function addReviewRoutes(router: Router, dependencies: Dependencies): voi
     const creator = asCreator(request, signedInUser(request));
     const written = parseInput(newReviewSchema, request.body);
     const review = await writeReview(dependencies, creator, idOf(request), written);
-    response.status(201).json(toReview(review, localeOf(request)));
+    response.status(201).json(toAuthoredReview(review, localeOf(request)));
   });
 
   router.patch('/reviews/:id', async (request, response) => {
     const author = signedInUser(request);
     const changes = parseInput(reviewChangesSchema, request.body);
     const review = await editReview(dependencies, author, idOf(request), changes);
-    response.json(toReview(review, localeOf(request)));
+    response.json(toAuthoredReview(review, localeOf(request)));
   });
 
   router.post('/reviews/:id/report', async (request, response) => {

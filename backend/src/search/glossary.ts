@@ -55,7 +55,6 @@ export const glossary = [
   'aspersoir, lance-parfum, مرش, rosewater sprinkler, mrach, mrech',
   'darbouka, دربوكة, goblet drum, derbouka, darbuka',
   'cadeau, coffret cadeau, هدية, هدايا, gift, gift set, hdiya, kado',
-
   'vase, مزهرية, mazhriya',
   'pot, récipient, إناء, أواني, آنية, vessel',
   'assiette, plat, صحن, صحون, طبق, أطباق, plate, dish, sahn, s7an',

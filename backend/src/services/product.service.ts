@@ -65,13 +65,16 @@ export async function addProduct(
   return readProduct(dependencies, creator.user, productId);
 }
 
-export function changeProduct(
-  { database, clock }: Dependencies,
-  owner: Account,
+/** Takes a key as a create does, since a stock sent twice would undo a sale made in between. */
+export async function changeProduct(
+  dependencies: Dependencies,
+  editor: Creator,
   productId: string,
   changes: ProductChanges,
 ): Promise<Product> {
-  return inTransaction(database, async (transaction) => {
+  const { clock } = dependencies;
+  const owner = editor.user;
+  await createOnce(dependencies, editor, 'change-product', async (transaction) => {
     const product = found(await lockProduct(transaction, productId));
     if (product.shop.ownerId !== owner.id) throw new Refusal('not_found');
     checkStatusChange(product, changes);
@@ -85,8 +88,9 @@ export function changeProduct(
     await indexProduct(transaction, changed, product.shop);
     const removedKeys = product.photoKeys.filter((key) => !changed.photoKeys.includes(key));
     await releasePhotos(transaction, product.shopId, removedKeys, clock.now());
-    return toProduct(changed);
+    return productId;
   });
+  return readProduct(dependencies, owner, productId);
 }
 
 function checkStatusChange(product: ProductWithShop, { status }: ProductChanges): void {

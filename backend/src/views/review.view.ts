@@ -17,6 +17,10 @@ export function toReview({ authorName, ...review }: ReviewWithAuthor, locale: Lo
   };
 }
 
+export function toAuthoredReview(review: ReviewWithAuthor, locale: Locale): Review {
+  return { ...toReview(review, locale), orderId: review.orderId, authorId: review.authorId };
+}
+
 export function toOwnReview(review: ReviewRow, viewer: Account, now: Date): OwnReview {
   return {
     ...whatWasWritten(review),

@@ -16,7 +16,6 @@ const paths = {
   privacy: '/privacy',
   terms: '/terms',
   'delete-account': '/delete-account',
-
   'unknown-code': '/qr/unknown',
 };
 

@@ -41,7 +41,7 @@ async function enter(
   provider: Provider,
 ): Promise<void> {
   const { session, settings, cart, device } = runtime;
-  const { ownerId, isGuest } = session.getState();
+  const { ownerId, isGuest, destination } = session.getState();
   // A guest has had the cart in hand since its last owner's session ended.
   if (ownerId !== null && ownerId !== user.id)
     await wipeBelongings(runtime, isGuest ? cart.getState().lines : []);
@@ -50,12 +50,25 @@ async function enter(
     unsavedPreferences: {},
     lastProvider: provider,
   });
-  await session.setState({ token, user, ownerId: user.id, isGuest: false, signInUnderWay: null });
+  const willRestart = (user.locale === 'ar') !== settings.getState().askedRightToLeft;
+  await session.setState({
+    token,
+    user,
+    ownerId: user.id,
+    isGuest: false,
+    signInUnderWay: null,
+    destinationAfterRestart: willRestart ? destination : null,
+  });
   await matchDirectionToLanguage(settings, device.display);
 }
 
 /** For someone who has just signed in as the wrong person, perhaps on their way to pay. */
-export async function changeAccount({ api, session }: Runtime): Promise<void> {
+export async function changeAccount({ api, session, settings }: Runtime): Promise<void> {
+  // What they switched on went to the wrong account, and is owed to the right one.
+  const switchedOn = Object.entries(preferencesSchema.parse(settings.getState())).filter(
+    ([, value]) => value,
+  );
+  settings.setState({ unsavedPreferences: Object.fromEntries(switchedOn) });
   endSession(api).catch(() => undefined);
   await session.setState({ ...signedOut, destination: session.getState().destination });
 }

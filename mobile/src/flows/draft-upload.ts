@@ -23,14 +23,16 @@ export async function uploadDraft(
         changePhotos(runtime, draft, (photo) => (photo.id === uploaded.id ? uploaded : photo)),
     });
     const details = { ...fields, priceMillimes, photoKeys, status };
-    await changeDraft(drafts, draft.id, () => ({ tries: [...draft.tries, details] }));
+    const key = await recordTry(runtime, draft, details);
+    const sentBefore = draft.tries.map((sent) => sent.details);
     const product = draft.original
       ? await changeProduct(
           runtime.api,
           draft.id,
-          changesSince([draft.original, ...draft.tries], details),
+          changesSince([draft.original, ...sentBefore], details),
+          key,
         )
-      : await createOnce(runtime, draft, details);
+      : await createOnce(runtime, draft.id, sentBefore, details);
     await discardDraft(drafts, device.files, draft.id);
     return product;
   } catch (error) {
@@ -44,6 +46,19 @@ export async function uploadDraft(
   } finally {
     uploads.setState({ [draft.id]: undefined });
   }
+}
+
+/** Gives the try's idempotency key, which is the last one's if nothing has changed since. */
+async function recordTry(
+  { drafts, device }: Runtime,
+  { id, tries }: Draft,
+  details: ProductDetails,
+): Promise<string> {
+  const last = tries.at(-1);
+  if (last && JSON.stringify(last.details) === JSON.stringify(details)) return last.idempotencyKey;
+  const idempotencyKey = device.crypto.randomId();
+  await changeDraft(drafts, id, () => ({ tries: [...tries, { details, idempotencyKey }] }));
+  return idempotencyKey;
 }
 
 /** The fields that differ from any version which the server may hold. */
@@ -60,13 +75,14 @@ function changesSince(
 /** If an earlier try did reach the server, its product comes back and is brought up to date. */
 async function createOnce(
   { api }: Runtime,
-  draft: Draft,
+  draftId: string,
+  sentBefore: ProductDetails[],
   details: ProductDetails,
 ): Promise<Product> {
-  const product = await createProduct(api, details, draft.id);
+  const product = await createProduct(api, details, draftId);
 
   // A stock that differs although the seller never changed it means that a piece has sold.
-  const stock = changesSince(draft.tries, details).stock ?? product.stock;
+  const stock = changesSince(sentBefore, details).stock ?? product.stock;
   const changes = changedFields<ProductDetails>(product, { ...details, stock });
   return Object.keys(changes).length > 0 ? changeProduct(api, product.id, changes) : product;
 }

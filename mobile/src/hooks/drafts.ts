@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  type InfiniteData,
-  type QueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, type InfiniteData, type UseMutationResult } from '@tanstack/react-query';
 import type { Page } from '@yedina/contract/page';
 import type { Product, ProductStatus } from '@yedina/contract/product';
 import { useEffect } from 'react';
@@ -12,6 +7,7 @@ import { useStore } from 'zustand';
 import { uploadDraft } from '../flows/draft-upload';
 import { describeFailure } from '../lib/describe-failure';
 import { sentences } from '../lib/sentences';
+import type { Runtime } from '../providers/runtime';
 import { useRuntime } from '../providers/runtime-context';
 import { failureKindOf, refusalCodeOf } from '../services/call-failure';
 import { changeDraft, type Draft } from '../stores/drafts.store';
@@ -37,7 +33,7 @@ export function useUploadDraft(): UseMutationResult<
   const tell = useTelling();
   return useMutation({
     mutationFn: ({ draft, status }) => uploadDraft(runtime, draft, status),
-    onSuccess: (product) => showSaved(runtime.queryClient, product),
+    onSuccess: (product) => showSaved(runtime, product),
     onError: async (error, { draft }) => {
       if (mendsItself(error, draft)) return;
       const refusal = describeFailure(error, t);
@@ -48,23 +44,24 @@ export function useUploadDraft(): UseMutationResult<
 }
 
 /** Its draft is gone, so it has to be in the list even if the list cannot be fetched again. */
-function showSaved(queryClient: QueryClient, product: Product): void {
+function showSaved({ queryClient, session }: Runtime, product: Product): void {
+  // The seller may have signed out while it was going up.
+  if (session.getState().user?.id !== product.shop.ownerId) return;
   queryClient.setQueryData(['product', product.id], product);
   queryClient.setQueryData<InfiniteData<Page<Product>>>(['own-products'], (list) => {
-    const [first = { items: [], nextCursor: null }] = list?.pages ?? [];
-    const items = [product, ...first.items.filter(({ id }) => id !== product.id)];
-    return { pages: [{ ...first, items }], pageParams: [''] };
+    if (!list) return undefined;
+    const pages = list.pages.map((page, index) => {
+      const others = page.items.filter(({ id }) => id !== product.id);
+      return { ...page, items: index === 0 ? [product, ...others] : others };
+    });
+    return { ...list, pages };
   });
 }
 
 function mendsItself(error: Error, { typed }: Draft): boolean {
-  const hadOldUploads = typed.photos.some(({ key, fileName }) => key && fileName);
-  const code = refusalCodeOf(error);
-  return (
-    failureKindOf(error) !== 'refused' ||
-    code === 'too_many_requests' ||
-    (code === 'photo_unknown' && hadOldUploads)
-  );
+  const cause = refusalCodeOf(error) ?? failureKindOf(error);
+  if (cause === 'photo_unknown') return typed.photos.some(({ key, fileName }) => key && fileName);
+  return ['offline', 'slow', 'too_many_requests', 'sign_in_needed'].includes(cause);
 }
 
 const retryMilliseconds = 10_000;

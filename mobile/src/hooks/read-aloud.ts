@@ -37,7 +37,10 @@ export function useReading(text: string, isSpokenAtOnce = false): Reading {
   useEffect(() => {
     if (isSpokenAtOnce) start(voice.read);
   }, [isSpokenAtOnce, start, voice]);
-  useAutomaticReading(text, () => !isSpokenAtOnce && start(voice.readNext));
+  useAutomaticReading(text, () => {
+    const wasAskedFor = reading.variables === voice.read;
+    if (!wasAskedFor) start(voice.readNext);
+  });
   useEffect(() => (isFocused ? voice.stopReading : undefined), [isFocused, voice]);
 
   return {
@@ -50,6 +53,8 @@ export function useReading(text: string, isSpokenAtOnce = false): Reading {
 
 /** Time for the screen's queries to start, so that a stored copy is not read out as today's news. */
 const settlingMilliseconds = 300;
+/** After this it reads what it has, and again if the answer then says otherwise. */
+const patienceMilliseconds = 2500;
 
 /** Once for each visit to a screen, unless its text is the same as the last time. */
 function useAutomaticReading(text: string, read: () => void): void {
@@ -61,15 +66,20 @@ function useAutomaticReading(text: string, read: () => void): void {
   const arrive = useEffectEvent(async () => {
     if (last.current.isThisVisit) return;
     const isWanted = settings.getState().autoSpeak && text !== last.current.text;
-    last.current = { text, isThisVisit: true };
+    last.current = { text, isThisVisit: !isFetching };
     // A screen reader is already telling its user what is here.
     if (isWanted && !(await device.screenReader.isOn())) read();
   });
 
   useEffect(() => {
-    if (!isFocused) last.current.isThisVisit = false;
-    if (!isFocused || isFetching) return;
-    const timer = setTimeout(() => void arrive(), settlingMilliseconds);
+    if (!isFocused) {
+      last.current.isThisVisit = false;
+      return;
+    }
+    const timer = setTimeout(
+      () => void arrive(),
+      isFetching ? patienceMilliseconds : settlingMilliseconds,
+    );
     return () => clearTimeout(timer);
   }, [isFocused, isFetching]);
 }

@@ -43,8 +43,14 @@ export function changeProduct(
   api: Api,
   productId: string,
   changes: ProductChanges,
+  idempotencyKey?: string,
 ): Promise<Product> {
-  return api.send(productSchema, { method: 'patch', url: `/products/${productId}`, data: changes });
+  return api.send(productSchema, {
+    method: 'patch',
+    url: `/products/${productId}`,
+    data: changes,
+    headers: { 'Idempotency-Key': idempotencyKey },
+  });
 }
 
 export function moderateProduct(

@@ -31,7 +31,7 @@ export interface Draft {
   /** The seller saved it, and it goes up by itself as soon as there is a network. */
   isQueued: boolean;
   /** What each try sent. Any of them may have reached the server and lost its answer. */
-  tries: ProductDetails[];
+  tries: { details: ProductDetails; idempotencyKey: string }[];
   /** Why the last upload was refused. */
   refusal: string | null;
 }

@@ -50,6 +50,22 @@ describe('signing in', () => {
     expect(await findControl('Pay 52 dinars')).toBeOnTheScreen();
   });
 
+  test('with the wrong account first keeps what was switched on', async () => {
+    await launch(server);
+    await tap('Large buttons', 'Continue with Facebook', 'Use another account');
+    await signUpAs('I buy for myself');
+    await tap('Settings');
+    expect(await findControl('Large buttons')).toBeChecked();
+  });
+
+  test('to an account in Arabic still leads on to checkout after the restart', async () => {
+    const phone = await launch(server, phoneOf('shopper'));
+    phone.login.browserLanguage = 'ar';
+    await tap('Look around first', /^Couffin/, 'Add to cart', 'Checkout');
+    await switchLanguage(server, phone, 'Continue with Google');
+    await expectText('عنوان التوصيل');
+  });
+
   test('is finished by the return link if the app was killed meanwhile', async () => {
     const phone = await launch(server);
     phone.links.openSignIn.mockReturnValue(new Promise(() => {}));

@@ -56,6 +56,16 @@ test('a mistake whose answer was lost can be taken back', async () => {
   expect(await productAfter('Save')).toMatchObject({ priceMillimes: 1_250_500 });
 });
 
+test('a stock sent again after a lost answer undoes no sale', async () => {
+  line.failOnce(`PATCH /products/${product.id}`, 'after');
+  await fill({ 'Pieces in stock': '5' });
+  await tap('Save');
+  await screen.findByRole('alert');
+  await sellOne();
+  phone.events.network.emit(true);
+  expect(await productAfter('Save')).toMatchObject({ stock: 4 });
+});
+
 test('an edit left unfinished is named when the form opens again', async () => {
   await fill({ Price: '4' });
   await tap('Back', /^Tapis margoum.*For sale/);

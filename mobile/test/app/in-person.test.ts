@@ -64,6 +64,14 @@ describe('the seller’s code', () => {
     expect(await readQrCharge(seller, charge)).toMatchObject({ status: 'expired' });
   });
 
+  test('can be left offline, after a warning that it stays payable', async () => {
+    await setAirplaneMode(phone, true);
+    await tap('Back');
+    await expectText(/can still be paid until it expires/);
+    await tap('Confirm');
+    expect(await findControl('Show the code')).toBeOnTheScreen();
+  });
+
   test('once seen paid is not shown again at the next start', async () => {
     await payOnline(payer, await scanQrCharge(payer, charge));
     await expectText('Paid');

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Picture } from '../../device/photos';
+import { useDevice } from '../../providers/runtime-context';
 import type { DraftPhoto } from '../../stores/drafts.store';
-import { FocusMemory } from '../layout/focus-memory';
+import { FocusMemory, focusSoon } from '../layout/focus-memory';
 import { Frame } from '../layout/Frame';
 import { Header } from '../layout/Header';
 import { Stack } from '../layout/Stack';
@@ -24,6 +25,14 @@ export function PhotoCapture({ onPhoto, onClose }: PhotoCaptureProps): ReactNode
   // The first step may open the photo library, which iOS must not do while this is still opening.
   const [isShown, setIsShown] = useState(false);
   const goBack = picture ? (): void => setPicture(null) : onClose;
+
+  const { screenReader } = useDevice();
+  const heading = useRef<HostInstance>(null);
+  const isFraming = picture !== null;
+  useEffect(
+    () => (isShown ? focusSoon(screenReader, heading) : undefined),
+    [isShown, isFraming, screenReader],
+  );
 
   function finish(photo: DraftPhoto): void {
     onPhoto(photo);
@@ -47,6 +56,7 @@ export function PhotoCapture({ onPhoto, onClose }: PhotoCaptureProps): ReactNode
             style={{ paddingBottom: bottom }}
           >
             <Header
+              ref={heading}
               title={t(picture ? 'photos.cropTitle' : 'photos.cameraTitle')}
               onBack={goBack}
             />

@@ -6,7 +6,6 @@ import { ConfirmDialog } from './ConfirmDialog';
 
 interface LeaveGuardProps<Typed extends FieldValues, Checked> {
   control: Control<Typed, unknown, Checked>;
-
   isSaved: boolean;
 }
 

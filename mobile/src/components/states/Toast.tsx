@@ -25,7 +25,6 @@ export function Toast({ footerHeight }: { footerHeight: number }): ReactNode {
 const useStyles = themedStyles(({ colours }) => ({
   toast: {
     position: 'absolute',
-
     start: pageMargin,
     end: pageMargin,
     padding: 12,

@@ -82,4 +82,9 @@ export const moderator = {
     ar: 'طلبات بلا رد',
     en: 'Unanswered orders',
   },
+  closedShop: {
+    fr: 'Boutique d’un compte supprimé',
+    ar: 'متجر لحساب محذوف',
+    en: 'Shop of a deleted account',
+  },
 } as const satisfies Texts;

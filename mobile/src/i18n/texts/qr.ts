@@ -109,4 +109,9 @@ export const qr = {
     ar: 'لن يمكن الدفع به بعد ذلك. إن كان المشتري يدفع الآن، فيُرجى الانتظار.',
     en: 'It can then no longer be paid. If the buyer is paying now, wait.',
   },
+  staysPayable: {
+    fr: 'Sans connexion, ce code ne peut pas être annulé. Il reste payable jusqu’à son expiration.',
+    ar: 'لا يمكن إلغاء هذا الرمز دون اتصال. يبقى الدفع به ممكنا إلى أن تنتهي صلاحيته.',
+    en: 'Without a connection, this code cannot be cancelled. It can still be paid until it expires.',
+  },
 } as const satisfies Texts;

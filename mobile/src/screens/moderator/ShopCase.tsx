@@ -16,7 +16,7 @@ export function ShopCase({ shop }: { shop: PrivateShop }): ReactNode {
   const { t } = useTranslation();
   const { requestedAssociationName, requestedIban, registrationNumber } = shop;
   return (
-    <Card title={shop.name}>
+    <Card title={shop.name || t('moderator.closedShop')}>
       <Detail label={t('shopForm.association')} value={shop.associationName} />
       {requestedAssociationName && (
         <Notice tone="warning">

@@ -33,7 +33,6 @@ export function ShipDialog({ order, onClose }: { order: Order; onClose: () => vo
     <FormDialog
       title={t('orderMoves.ship')}
       confirmLabel={t('common.confirm')}
-
       form={form}
       onSubmit={(shipment) => moving.mutateAsync({ action: 'ship', ...shipment })}
       onClose={onClose}

@@ -107,7 +107,6 @@ function MoveDialog({
       reference: order.reference,
     }),
     confirmLabel: t('common.confirm'),
-
     isDestructive: looks[action].kind === 'danger',
     onClose,
   };

@@ -25,7 +25,6 @@ import { Receipt } from './Receipt';
 export function QrCodeScreen({ route, navigation }: ScreenProps<'QrCode'>): ReactNode {
   const { t } = useTranslation();
   const query = useWatchedQrCharge(route.params.chargeId);
-
   const cannotCheck = !useIsOnline() || query.isError;
   const charge = query.data;
   useFocusEffect(useDevice().display.keepAwake);
@@ -75,20 +74,27 @@ function Cancellation({
   const stack = useStack();
   const cancelling = useCancelQrCharge(chargeId);
   const [isAsking, setIsAsking] = useState(false);
-  usePreventRemove(isWatched && !cancelling.isSuccess, () => setIsAsking(true));
+  const [mayLeave, setMayLeave] = useState(false);
+  usePreventRemove(!mayLeave, () => setIsAsking(true));
   useEffect(() => {
-    if (cancelling.isSuccess) stack.goBack();
-  }, [cancelling.isSuccess, stack]);
+    if (mayLeave) stack.goBack();
+  }, [mayLeave, stack]);
+
+  async function leave(): Promise<void> {
+    if (isWatched) await cancelling.mutateAsync();
+    setMayLeave(true);
+  }
 
   return (
     <>
       <Button kind="plain" label={t('qr.cancel')} onPress={() => setIsAsking(true)} needsNetwork />
       {isAsking && (
         <ConfirmDialog
-          title={t('qr.cancel')}
-          message={t('qr.cancelMessage')}
+          title={t(isWatched ? 'qr.cancel' : 'common.leave')}
+          message={t(isWatched ? 'qr.cancelMessage' : 'qr.staysPayable')}
+          worksOffline
           confirmLabel={t('common.confirm')}
-          onConfirm={() => cancelling.mutateAsync()}
+          onConfirm={leave}
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -54,7 +54,6 @@ export function QrPaymentScreen({ route, navigation }: ScreenProps<'QrPayment'>)
         </Body>
         <Footer>
           <FailureNotice error={ordering.error} />
-
           <Button
             icon="credit-card"
             label={t('checkout.submit_online', { total: charge.amountMillimes })}
