@@ -13,9 +13,10 @@ await runEntry(async () => {
   await requireReadiness(dependencies, environment);
   collectDefaultMetrics({ register: dependencies.metrics });
   const server = await listen(environment.PORT, createApp(dependencies));
+  const stop = stopRequested();
   dependencies.logger.info({ address: server.address() }, 'The API is listening');
 
-  await stopRequested();
+  await stop;
   await closeServer(server);
   await dependencies.database.$client.end();
 });

@@ -10,9 +10,10 @@ await runEntry(async () => {
   const dependencies = await openDependencies(environment);
   await requireReadiness(dependencies, environment);
   const scheduler = await startScheduler(dependencies, environment.DATABASE_URL);
+  const stop = stopRequested();
   dependencies.logger.info('The worker is running');
 
-  await stopRequested();
+  await stop;
   await scheduler.stop();
   await dependencies.database.$client.end();
 });
