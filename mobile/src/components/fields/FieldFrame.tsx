@@ -4,6 +4,7 @@ import { useAnnouncement } from '../../hooks/feedback';
 import { phrase } from '../../lib/sentences';
 import { useDevice } from '../../providers/runtime-context';
 import { ScrollIntoView } from '../layout/Body';
+import { focusNow } from '../layout/focus-memory';
 import { Row, Stack } from '../layout/Stack';
 import { Icon } from '../pictures/Icon';
 import { Text } from '../text/Text';
@@ -29,7 +30,7 @@ export function FieldFrame({ label, help, error, ref, children }: FieldFrameProp
     focus() {
       if (!labelView.current) return;
       scrollIntoView?.(labelView.current);
-      screenReader.focus(labelView.current);
+      focusNow(screenReader, labelView.current);
     },
   }));
   useAnnouncement(error && phrase(label, error));

@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, type ComponentRef, type ReactNode } from '
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { useDevice } from '../../providers/runtime-context';
+import { focusNow } from '../layout/focus-memory';
 import { FieldFrame } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 
@@ -30,7 +31,7 @@ export function TextField<Typed extends FieldValues, Checked>({
   useImperativeHandle(ref, () => ({
     focus(): void {
       box.current?.focus();
-      if (box.current) screenReader.focus(box.current);
+      if (box.current) focusNow(screenReader, box.current);
     },
   }));
 
